@@ -1,0 +1,78 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
+import {
+  formatClockTime,
+  formatDate,
+  formatShortClockTime,
+} from '../utils/formatTime';
+import { replayEvents } from './replay';
+
+/**
+ * Returns an entry for each event that is not voided, oldest first, with the
+ * facts that depend on its neighbours. Screens and exports both list these.
+ */
+export const listLogEntries = weakMapMemoize(events => {
+  const pauseMsByEventId = new Map(
+    replayEvents(events).pauses.map(pause => [pause.eventId, pause.durationMs]),
+  );
+  const entries = [];
+  let previousAt = '';
+  let isAfterCode = false;
+  for (const event of events) {
+    if (event.voided) {
+      continue;
+    }
+    entries.push({
+      event,
+      isAfterCode,
+      isClockChanged: event.offsetMs < 0 || event.at < previousAt,
+      pauseMs: pauseMsByEventId.get(event.id) ?? null,
+    });
+    previousAt = event.at;
+    isAfterCode ||= event.type === 'outcome';
+  }
+  return entries;
+});
+
+export const hasClockChanged = events =>
+  listLogEntries(events).some(entry => entry.isClockChanged);
+
+/** Formats `time` in the offset of `event`, with its date if the code started on another. */
+const formatEntryTime = (time, event, clock24h) => {
+  const { at, offsetMs, utcOffsetMin } = event;
+  const date = formatDate(time, utcOffsetMin);
+  const startDate = formatDate(Date.parse(at) - offsetMs, utcOffsetMin);
+  const clockTime = formatShortClockTime(time, utcOffsetMin, clock24h);
+  return date === startDate ? clockTime : `${date} ${clockTime}`;
+};
+
+/** Returns the lower-case flags of a log entry. No flag contains earlier text. */
+export const listEntryFlags = (entry, clock24h) => {
+  const { event } = entry;
+  const [original = event] = event.revisions;
+  const isTimeCorrected = original.at !== event.at;
+  const isTextEdited = event.revisions.some(
+    ({ label, detail }) => label !== event.label || detail !== event.detail,
+  );
+
+  const flags = [];
+  if (entry.isClockChanged) {
+    flags.push('clock changed');
+  }
+  if (entry.isAfterCode) {
+    const time = formatEntryTime(event.at, event, clock24h);
+    flags.push(`added after the code, ${time}`);
+  }
+  if (event.isBackdated && event.type !== 'cpr_cycle') {
+    const time = formatEntryTime(event.createdAt, event, clock24h);
+    flags.push(`entered later, ${time}`);
+  }
+  if (isTimeCorrected) {
+    const time = formatClockTime(original.at, original.utcOffsetMin, clock24h);
+    flags.push(`time corrected, was ${time}`);
+  }
+  if (isTextEdited) {
+    flags.push(`edited ${formatEntryTime(event.editedAt, event, clock24h)}`);
+  }
+  return flags;
+};

@@ -1,0 +1,69 @@
+import { LONG_PAUSE_MS } from '../constants/limits';
+import { getDurationMs } from '../utils/time';
+import { filterEventsByType } from './events';
+import { replayEvents } from './replay';
+
+const getOpenPhaseMs = (state, phase, endMs) =>
+  state.phase === phase ? getDurationMs(state.phaseStartMs, endMs) : 0;
+
+const getCprMs = (state, endMs) =>
+  state.cprMs + getOpenPhaseMs(state, 'running', endMs);
+
+/**
+ * Returns CPR time ÷ (CPR time + pauses) as a whole percentage, or null without
+ * CPR time. A segment or pause that is still open counts up to `endMs`.
+ */
+export const getCprFractionPercent = (events, endMs) => {
+  const state = replayEvents(events);
+  const cprMs = getCprMs(state, endMs);
+  const pauseMs = state.pauseMs + getOpenPhaseMs(state, 'paused', endMs);
+  return cprMs === 0 ? null : Math.round((100 * cprMs) / (cprMs + pauseMs));
+};
+
+const listOffsets = (events, type) =>
+  filterEventsByType(events, type).map(event => Math.max(0, event.offsetMs));
+
+const listEpiIntervals = events => {
+  const doses = filterEventsByType(events, 'epi');
+  return doses
+    .slice(1)
+    .map((dose, index) => getDurationMs(doses[index].offsetMs, dose.offsetMs));
+};
+
+/**
+ * Returns the metrics of a record up to `endMs`. Times are offsets from the
+ * start. A value that cannot be computed is null.
+ */
+export const computeMetrics = ({ code, events }, endMs) => {
+  const state = replayEvents(events);
+  const startMs = Date.parse(code.startedAt);
+  const isCprRunning = state.phase === 'running';
+  const hasCpr = isCprRunning || state.cprSegments.length > 0;
+  const firstCprStartMs = state.cprSegments[0]?.startMs ?? state.phaseStartMs;
+  const pauseDurations = state.pauses.map(pause => pause.durationMs);
+  const rhythms = filterEventsByType(events, 'rhythm');
+
+  return {
+    durationMs: getDurationMs(startMs, endMs),
+    firstCprMs: hasCpr ? getDurationMs(startMs, firstCprStartMs) : null,
+    firstShockMs: listOffsets(events, 'shock')[0] ?? null,
+    firstEpiMs: listOffsets(events, 'epi')[0] ?? null,
+    firstRhythm: rhythms[0]?.label ?? null,
+    latestRhythm: rhythms.at(-1)?.label ?? null,
+    cprMs: hasCpr ? getCprMs(state, endMs) : null,
+    cprFractionPercent: getCprFractionPercent(events, endMs),
+    lastCprStopMs:
+      hasCpr && !isCprRunning
+        ? getDurationMs(startMs, state.cprSegments.at(-1).endMs)
+        : null,
+    pauseCount: hasCpr ? pauseDurations.length : null,
+    longPauseCount: hasCpr
+      ? pauseDurations.filter(durationMs => durationMs > LONG_PAUSE_MS).length
+      : null,
+    longestPauseMs:
+      pauseDurations.length > 0 ? Math.max(...pauseDurations) : null,
+    epiIntervalsMs: listEpiIntervals(events),
+    roscOffsetsMs: listOffsets(events, 'rosc'),
+    rearrestOffsetsMs: listOffsets(events, 'rearrest'),
+  };
+};
