@@ -1,0 +1,66 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+import {
+  activeCodeChanged,
+  codeActivated,
+  codeDeleted,
+  codeSaved,
+} from '../actions';
+
+const initialState = {
+  record: null,
+  // True for a code found at launch, until the user resumes it.
+  isRecovered: false,
+  isUnreadable: false,
+  isMetronomeOn: false,
+  dismissedNoticeIds: [],
+};
+
+const resetIfActive = (state, codeId) =>
+  state.record?.code.id === codeId ? initialState : state;
+
+const activeCodeSlice = createSlice({
+  name: 'activeCode',
+  initialState,
+  reducers: {
+    activeCodeRead: (_state, { payload: { value, isUnreadable } }) => ({
+      ...initialState,
+      record: value,
+      isRecovered: value !== null,
+      isUnreadable,
+    }),
+    recoveredCodeResumed: state => {
+      state.isRecovered = false;
+    },
+    metronomeSwitched: (state, { payload: isOn }) => {
+      state.isMetronomeOn = isOn;
+    },
+    noticeDismissed: (state, { payload: noticeId }) => {
+      state.dismissedNoticeIds.push(noticeId);
+    },
+  },
+  extraReducers: builder =>
+    builder
+      .addCase(codeActivated, (_state, { payload: record }) => ({
+        ...initialState,
+        record,
+      }))
+      .addCase(activeCodeChanged, (state, { payload: record }) => {
+        state.record = record;
+      })
+      .addCase(codeSaved, (state, { payload: record }) =>
+        resetIfActive(state, record.code.id),
+      )
+      .addCase(codeDeleted, (state, { payload: codeId }) =>
+        resetIfActive(state, codeId),
+      ),
+});
+
+export const {
+  activeCodeRead,
+  metronomeSwitched,
+  noticeDismissed,
+  recoveredCodeResumed,
+} = activeCodeSlice.actions;
+
+export default activeCodeSlice.reducer;
