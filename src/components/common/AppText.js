@@ -1,0 +1,68 @@
+import { useContext } from 'react';
+import { StyleSheet, Text } from 'react-native';
+import { useTheme } from 'react-native-paper';
+
+import { FONT_FAMILIES } from '../../config/theme';
+import { MaxTextScaleContext } from '../../context/MaxTextScaleContext';
+
+const VARIANTS = {
+  caption: { size: 13, weight: 'regular', color: 'secondaryText' },
+  label: { size: 13, weight: 'semiBold', color: 'secondaryText' },
+  secondary: { size: 14, weight: 'regular', color: 'secondaryText' },
+  control: { size: 14, weight: 'semiBold', color: 'text' },
+  body: { size: 16, weight: 'regular', color: 'text' },
+  title: { size: 16, weight: 'semiBold', color: 'text' },
+  heading: { size: 20, weight: 'bold', color: 'text' },
+  headline: { size: 24, weight: 'bold', color: 'text' },
+  // Timers are already large, so the text size settings do not enlarge them.
+  timer: {
+    size: 32,
+    weight: 'semiBold',
+    color: 'text',
+    lineRatio: 1.1,
+    maxScale: 1,
+  },
+};
+
+/** `color` is a theme token. `size`, `weight` and `color` override the variant's. */
+const AppText = ({
+  variant = 'body',
+  size,
+  weight,
+  color,
+  style,
+  ...textProps
+}) => {
+  const { colors, textScale } = useTheme();
+  const contextMaxScale = useContext(MaxTextScaleContext);
+  const {
+    lineRatio = 1.3,
+    maxScale = contextMaxScale,
+    ...defaults
+  } = VARIANTS[variant];
+  const appScale = Math.min(textScale, maxScale);
+  const fontSize = (size ?? defaults.size) * appScale;
+
+  return (
+    <Text
+      maxFontSizeMultiplier={maxScale / appScale}
+      style={[
+        styles.text,
+        {
+          color: colors[color ?? defaults.color],
+          fontFamily: FONT_FAMILIES[weight ?? defaults.weight],
+          fontSize,
+          lineHeight: Math.round(fontSize * lineRatio),
+        },
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  text: { includeFontPadding: false, textAlign: 'left' },
+});
+
+export default AppText;

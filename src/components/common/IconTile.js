@@ -1,0 +1,30 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+
+import { RADIUS } from '../../config/theme';
+import Icon from './Icon';
+
+const IconTile = ({ icon, color, size = 48, style }) => {
+  const { colors } = useTheme();
+  return (
+    <View
+      style={[
+        styles.tile,
+        { width: size, height: size, backgroundColor: colors.primaryContainer },
+        style,
+      ]}
+    >
+      <Icon name={icon} size={size / 2} color={color} />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  tile: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.control,
+  },
+});
+
+export default IconTile;

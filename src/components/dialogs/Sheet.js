@@ -1,0 +1,122 @@
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SPACING } from '../../config/theme';
+import { useCurrentDialog } from '../../context/DialogContext';
+import { MaxTextScaleContext } from '../../context/MaxTextScaleContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import AppText from '../common/AppText';
+import ErrorText from '../common/ErrorText';
+import IconButton from '../common/IconButton';
+import Row from '../common/Row';
+import TitledText from '../common/TitledText';
+import SheetButtons from './SheetButtons';
+import SheetModal from './SheetModal';
+
+const DEFAULT_MAX_TEXT_SCALE = 1.5;
+
+/**
+ * A bottom sheet whose `children` scroll between the header and `buttons`. With
+ * `hasUnsavedInput`, closing it asks first. `headerAction` replaces Close.
+ */
+const Sheet = ({
+  title,
+  subtitle,
+  headerAction,
+  buttons,
+  error,
+  hasUnsavedInput = false,
+  maxTextScale = DEFAULT_MAX_TEXT_SCALE,
+  children,
+}) => {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { closeDialog } = useCurrentDialog();
+  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
+  useAnnouncement(title);
+
+  const requestClose = () =>
+    hasUnsavedInput ? setIsConfirmingClose(true) : closeDialog();
+
+  const discardButtons = [
+    { label: 'Discard', variant: 'destructiveText', onPress: closeDialog },
+    { label: 'Keep editing', onPress: () => setIsConfirmingClose(false) },
+  ];
+  const footerButtons = isConfirmingClose ? discardButtons : buttons;
+  const hasFooter = Boolean(footerButtons || error);
+  const bottomPadding = { paddingBottom: insets.bottom + SPACING.md };
+
+  return (
+    <SheetModal label={title} onRequestClose={requestClose}>
+      <MaxTextScaleContext value={maxTextScale}>
+        <View style={[styles.handle, { backgroundColor: colors.accent }]} />
+        <Row style={styles.header}>
+          <TitledText
+            title={title}
+            description={subtitle}
+            titleProps={{
+              role: 'heading',
+              variant: 'heading',
+              numberOfLines: 2,
+            }}
+          />
+          {headerAction ?? (
+            <IconButton
+              icon="close"
+              label="Close"
+              onPress={requestClose}
+              style={styles.close}
+            />
+          )}
+        </Row>
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          contentContainerStyle={[styles.body, !hasFooter && bottomPadding]}
+        >
+          {children}
+        </ScrollView>
+        {hasFooter && (
+          <View style={[styles.footer, bottomPadding]}>
+            <ErrorText error={error} />
+            {isConfirmingClose && (
+              <AppText variant="title">Discard what you entered?</AppText>
+            )}
+            {footerButtons && <SheetButtons buttons={footerButtons} />}
+          </View>
+        )}
+      </MaxTextScaleContext>
+    </SheetModal>
+  );
+};
+
+const styles = StyleSheet.create({
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginTop: SPACING.sm,
+    borderRadius: 2,
+  },
+  header: {
+    minHeight: 64,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
+  close: { marginRight: -SPACING.md },
+  body: {
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.xs,
+  },
+  footer: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.md,
+  },
+});
+
+export default Sheet;

@@ -1,0 +1,28 @@
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '../../config/theme';
+import Button from '../common/Button';
+import Row from '../common/Row';
+
+/** Each of `buttons` holds the props of one Button. */
+const SheetButtons = ({ buttons }) => (
+  <Row style={styles.row}>
+    {buttons.map(buttonProps => (
+      <Button key={buttonProps.label} style={styles.button} {...buttonProps} />
+    ))}
+  </Row>
+);
+
+/** Returns the props of a sheet's confirming button. */
+export const createConfirmButton = (label, onPress) => ({
+  label,
+  onPress,
+  testID: 'dialog-confirm',
+});
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'stretch', paddingTop: SPACING.sm },
+  button: { flexGrow: 1, flexShrink: 1, minHeight: 52 },
+});
+
+export default SheetButtons;

@@ -1,0 +1,79 @@
+import { useSelector } from 'react-redux';
+
+import { findLimitMessage } from '../domain/eventLimit';
+import { hasClockChanged } from '../domain/logEntries';
+import { findSuggestedTransition } from '../domain/suggestions';
+import { isClockBehindRecord } from '../domain/timers';
+import { useClockValue } from './useClockValue';
+import { useLogEvent } from './useLogEvent';
+import { useSoundNotice } from './useSoundNotice';
+
+const SUGGESTIONS = {
+  rosc: {
+    icon: 'heart-pulse',
+    message: 'Has circulation returned?',
+    actionLabel: 'Log ROSC',
+  },
+  rearrest: {
+    icon: 'heart-flash',
+    message: 'Has the patient arrested again?',
+    actionLabel: 'Log re-arrest',
+  },
+};
+
+const CLOCK_NOTICE = {
+  id: 'clockChanged',
+  icon: 'clock-alert-outline',
+  message:
+    'The phone’s clock changed, so timers may read short. Restart resets the CPR timer.',
+};
+
+const NO_ALERTS_NOTICE = {
+  id: 'noAlerts',
+  variant: 'info',
+  icon: 'bell-off-outline',
+  message: 'No alerts while the phone is locked.',
+};
+
+const selectShowsNoAlertsNotice = ({ device }) =>
+  // A short window has no room for both this and the visual pulse.
+  !device.isAudioUnavailable &&
+  device.notificationPermission !== null &&
+  (device.notificationPermission !== 'granted' ||
+    device.isAlertSchedulingFailing);
+
+/** Returns the most urgent notice of the live screen that is not dismissed, or null. */
+export const useLiveNotice = record => {
+  const { code, events } = record;
+  const logDraft = useLogEvent();
+  const dismissedIds = useSelector(
+    state => state.activeCode.dismissedNoticeIds,
+  );
+  const showsNoAlertsNotice = useSelector(selectShowsNoAlertsNotice);
+  const soundNotice = useSoundNotice(code);
+  const isClockBehind = useClockValue(nowMs =>
+    isClockBehindRecord(record, nowMs),
+  );
+  const limitMessage = findLimitMessage(events);
+  const suggestion = findSuggestedTransition(events);
+
+  const notices = [
+    limitMessage && {
+      id: 'limit',
+      isPermanent: true,
+      message: `${limitMessage} End it and start another.`,
+    },
+    soundNotice,
+    suggestion && {
+      ...SUGGESTIONS[suggestion.type],
+      id: suggestion.event.id,
+      variant: 'info',
+      onAction: () => logDraft({ type: suggestion.type }, 'medium'),
+    },
+    (isClockBehind || hasClockChanged(events)) && CLOCK_NOTICE,
+    showsNoAlertsNotice && NO_ALERTS_NOTICE,
+  ];
+  return (
+    notices.find(notice => notice && !dismissedIds.includes(notice.id)) ?? null
+  );
+};
