@@ -1,0 +1,118 @@
+import { useCallback, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useCurrentDialog, useOpenDialog } from '../../context/DialogContext';
+import { addShockEnergy } from '../../domain/commands/liveCommands';
+import { filterEventsByType } from '../../domain/events';
+import {
+  COMMON_JOULES,
+  formatJoules,
+  parseJoules,
+  stripJoulesUnit,
+} from '../../domain/input/joules';
+import { getUndoRemainingSec } from '../../domain/undo';
+import { useClockValue } from '../../hooks/useClockValue';
+import { useRecord } from '../../hooks/useRecord';
+import { useSheetSubmit } from '../../hooks/useSheetSubmit';
+import { useTextField } from '../../hooks/useTextField';
+import { runCommand } from '../../store/thunks/codeThunks';
+import { formatDuration } from '../../utils/formatTime';
+import Button from '../common/Button';
+import ChipGroup from '../common/ChipGroup';
+import TextField from '../common/TextField';
+import Sheet from '../dialogs/Sheet';
+import { createConfirmButton } from '../dialogs/SheetButtons';
+import UndoButton from './UndoButton';
+
+const findLastEnergy = events =>
+  filterEventsByType(events, 'shock').findLast(shock => shock.detail !== '')
+    ?.detail ?? '';
+
+const JoulesSheet = ({ event }) => {
+  const { closeDialog } = useCurrentDialog();
+  const { submitAction, error } = useSheetSubmit();
+  const { events } = useRecord(event.codeId);
+  const [lastEnergy] = useState(() => findLastEnergy(events));
+  const field = useTextField(stripJoulesUnit(lastEnergy), parseJoules);
+  const undoSec = useClockValue(nowMs => getUndoRemainingSec(event, nowMs));
+
+  const saveEnergy = joulesText =>
+    submitAction(
+      runCommand(event.codeId, addShockEnergy, {
+        eventId: event.id,
+        joulesText,
+      }),
+    );
+
+  const saveTypedEnergy = () => {
+    if (!field.validateText().error) {
+      saveEnergy(field.text);
+    }
+  };
+
+  return (
+    <Sheet
+      title={`Shock logged at ${formatDuration(event.offsetMs)}`}
+      subtitle="How many joules?"
+      headerAction={
+        undoSec > 0 ? (
+          <UndoButton
+            event={event}
+            remainingSec={undoSec}
+            onUndone={closeDialog}
+          />
+        ) : null
+      }
+      // At a larger size the sheet would cover live controls.
+      maxTextScale={1}
+      hasUnsavedInput={field.isDirty}
+      error={error}
+    >
+      <ChipGroup
+        labels={COMMON_JOULES.map(formatJoules)}
+        selectedLabel={lastEnergy}
+        isStretched
+        onSelect={saveEnergy}
+      />
+      <TextField
+        testID="dialog-input"
+        field={field}
+        label="Joules"
+        isLabelHidden
+        variant="value"
+        suffix="J"
+        inputMode="decimal"
+        selectTextOnFocus
+        onSubmitEditing={saveTypedEnergy}
+      >
+        <Button
+          label="Skip"
+          variant="outlined"
+          onPress={closeDialog}
+          style={styles.button}
+        />
+        <Button
+          {...createConfirmButton('Save', saveTypedEnergy)}
+          style={styles.button}
+        />
+      </TextField>
+    </Sheet>
+  );
+};
+
+/** The prompt has no backdrop, so CPR can be resumed while it is open. */
+export const useOpenJoulesSheet = () => {
+  const openDialog = useOpenDialog();
+  return useCallback(
+    event =>
+      openDialog(<JoulesSheet event={event} />, {
+        hasBackdrop: false,
+        eventId: event.id,
+      }),
+    [openDialog],
+  );
+};
+
+const styles = StyleSheet.create({
+  button: { width: 88 },
+});

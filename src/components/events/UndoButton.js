@@ -1,0 +1,25 @@
+import { undoEvent } from '../../domain/commands/liveCommands';
+import { useRunAction } from '../../hooks/useRunAction';
+import { runCommand } from '../../store/thunks/codeThunks';
+import Button from '../common/Button';
+
+const UndoButton = ({ event, remainingSec, onUndone }) => {
+  const runAction = useRunAction();
+
+  const handlePress = async () => {
+    await runAction(runCommand(event.codeId, undoEvent, { eventId: event.id }));
+    onUndone?.();
+  };
+
+  return (
+    <Button
+      label={`Undo ${remainingSec}`}
+      icon="undo-variant"
+      variant="tonal"
+      isSmall
+      onPress={handlePress}
+    />
+  );
+};
+
+export default UndoButton;

@@ -1,0 +1,54 @@
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { useOpenDialog } from '../../context/DialogContext';
+import { useLogEvent } from '../../hooks/useLogEvent';
+import { selectVisibleItems } from '../../store/selectors';
+import Chip from '../common/Chip';
+import Row from '../common/Row';
+import PickerSheet from '../pickers/PickerSheet';
+
+const CHIP_COUNT = 4;
+// Above this many characters in all, the names no longer fit on one line each.
+const MAX_TOTAL_NAME_LENGTH = 20;
+const SHORT_NAME_PROPS = { numberOfLines: 1 };
+const LONG_NAME_PROPS = { numberOfLines: 2, size: 12 };
+
+const RhythmRow = ({ latestRhythm, sizes }) => {
+  const logDraft = useLogEvent();
+  const openDialog = useOpenDialog();
+  const names = useSelector(state => selectVisibleItems(state, 'rhythm'))
+    .slice(0, CHIP_COUNT)
+    .map(item => item.name);
+  const hasLongNames = names.join('').length > MAX_TOTAL_NAME_LENGTH;
+  const chipStyle = [styles.chip, { height: sizes.chipHeight }];
+
+  return (
+    <Row gap={sizes.gap - 2}>
+      {names.map(name => (
+        <Chip
+          key={name}
+          label={name}
+          labelProps={hasLongNames ? LONG_NAME_PROPS : SHORT_NAME_PROPS}
+          isSelected={name === latestRhythm}
+          onPress={() => logDraft({ type: 'rhythm', label: name })}
+          style={[chipStyle, styles.rhythmChip]}
+        />
+      ))}
+      <Chip
+        label="Rhythm"
+        trailingIcon="chevron-down"
+        onPress={() => openDialog(<PickerSheet kind="rhythm" />)}
+        style={chipStyle}
+      />
+    </Row>
+  );
+};
+
+const styles = StyleSheet.create({
+  chip: { flexGrow: 1, paddingHorizontal: 6 },
+  rhythmChip: { flexShrink: 1 },
+});
+
+export default memo(RhythmRow);

@@ -1,0 +1,57 @@
+import { memo, useCallback } from 'react';
+import { useSelector } from 'react-redux';
+
+import { logShock } from '../../domain/commands/liveCommands';
+import { formatJoules } from '../../domain/input/joules';
+import { getConfiguredJoules } from '../../domain/settings';
+import { getTimeSinceMs } from '../../domain/timers';
+import { findLastEnteredEvent } from '../../domain/undo';
+import { useClockValue } from '../../hooks/useClockValue';
+import { useRunAction } from '../../hooks/useRunAction';
+import { selectSettings } from '../../store/selectors';
+import { runCommand } from '../../store/thunks/codeThunks';
+import { useOpenJoulesSheet } from '../events/JoulesSheet';
+import TreatmentButton from './TreatmentButton';
+import TreatmentCard from './TreatmentCard';
+
+const ShockCard = ({ codeId, shockCount, lastShockAt, sizes }) => {
+  const runAction = useRunAction();
+  const openJoulesSheet = useOpenJoulesSheet();
+  const joules = getConfiguredJoules(useSelector(selectSettings), shockCount);
+  const elapsedMs = useClockValue(nowMs => getTimeSinceMs(lastShockAt, nowMs));
+
+  const handlePress = useCallback(async () => {
+    const { value: record } = await runAction(
+      runCommand(codeId, logShock),
+      'heavy',
+    );
+    const event = record && findLastEnteredEvent(record);
+    if (event?.detail === '') {
+      openJoulesSheet(event);
+    }
+  }, [codeId, openJoulesSheet, runAction]);
+
+  return (
+    <TreatmentCard
+      type="shock"
+      timerLabel="Since shock"
+      elapsedMs={elapsedMs}
+      countLabel="Shocks"
+      count={shockCount}
+      color="shock"
+      sizes={sizes}
+    >
+      <TreatmentButton
+        icon="flash"
+        label="Shock"
+        value={joules === null ? '' : formatJoules(joules)}
+        color="onPrimary"
+        background="shock"
+        sizes={sizes}
+        onPress={handlePress}
+      />
+    </TreatmentCard>
+  );
+};
+
+export default memo(ShockCard);

@@ -1,0 +1,40 @@
+import { StyleSheet, View } from 'react-native';
+
+import { RADIUS, SPACING } from '../../config/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import AppText from '../common/AppText';
+import Card from '../common/Card';
+import BeatFlash from './BeatFlash';
+
+const MESSAGE = 'Audio unavailable.';
+
+/** Replaces the sound, so it also animates when reduced motion is on. */
+const VisualPulse = ({ height }) => {
+  useAnnouncement(MESSAGE);
+  return (
+    <Card
+      testID="visual-pulse"
+      border="primary"
+      style={[styles.card, { height }]}
+    >
+      <AppText variant="control" style={styles.message}>
+        {MESSAGE}
+      </AppText>
+      <View style={styles.flash}>
+        <BeatFlash color="primary" />
+      </View>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    overflow: 'hidden',
+    borderRadius: RADIUS.control,
+  },
+  message: { alignSelf: 'center', width: 120, paddingHorizontal: SPACING.md },
+  flash: { flex: 1 },
+});
+
+export default VisualPulse;

@@ -1,0 +1,40 @@
+import { useState } from 'react';
+
+import { logEvent } from '../../domain/commands/liveCommands';
+import { useSheetSubmit } from '../../hooks/useSheetSubmit';
+import { validateFields } from '../../hooks/useTextField';
+import { runCommand } from '../../store/thunks/codeThunks';
+import Sheet from '../dialogs/Sheet';
+import { createConfirmButton } from '../dialogs/SheetButtons';
+import EventTextFields, { useEventTextFields } from '../events/EventTextFields';
+
+/** Logs a typed dose or, when `label` is empty, a typed name, at the time it opened. */
+const TypedEventSheet = ({ codeId, type, label }) => {
+  const { submitAction, error } = useSheetSubmit();
+  const [atMs] = useState(Date.now);
+  const fields = useEventTextFields({ type, label });
+  const { labelField, detailField } = fields;
+
+  const saveEvent = () => {
+    const values = validateFields([labelField, detailField]);
+    if (values !== null) {
+      const [name, detail] = values;
+      submitAction(
+        runCommand(codeId, logEvent, { type, label: name, detail, atMs }),
+      );
+    }
+  };
+
+  return (
+    <Sheet
+      title={label || `Other ${type}`}
+      hasUnsavedInput={labelField.isDirty || detailField.isDirty}
+      buttons={[createConfirmButton('Save', saveEvent)]}
+      error={error}
+    >
+      <EventTextFields fields={fields} isNameEditable={false} autoFocus />
+    </Sheet>
+  );
+};
+
+export default TypedEventSheet;
