@@ -1,0 +1,52 @@
+import { StyleSheet } from 'react-native';
+import { Divider } from 'react-native-paper';
+
+import { formatKeyTimes } from '../../domain/keyTimes';
+import AppText from '../common/AppText';
+import Card from '../common/Card';
+import Row from '../common/Row';
+import StatGrid from '../common/StatGrid';
+
+const KeyTimesCard = ({ record }) => {
+  const { figures, series } = formatKeyTimes(record);
+  return (
+    <Card isPadded>
+      <Row style={styles.header}>
+        <AppText role="heading" variant="title">
+          Key times
+        </AppText>
+        <AppText variant="secondary">as logged</AppText>
+      </Row>
+      <StatGrid
+        stats={figures.map(figure => ({
+          ...figure,
+          testID: `metric-${figure.id}`,
+        }))}
+      />
+      <Divider bold />
+      {series.map(({ id, label, value }) => (
+        <Row key={id} accessible style={styles.series}>
+          <AppText variant="label" style={styles.seriesLabel}>
+            {label}
+          </AppText>
+          <AppText
+            testID={`metric-${id}`}
+            variant="control"
+            style={styles.seriesValue}
+          >
+            {value}
+          </AppText>
+        </Row>
+      ))}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  header: { justifyContent: 'space-between' },
+  series: { alignItems: 'flex-start' },
+  seriesLabel: { maxWidth: '50%' },
+  seriesValue: { flex: 1, textAlign: 'right' },
+});
+
+export default KeyTimesCard;
