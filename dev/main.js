@@ -1,0 +1,16 @@
+import { createRoot } from 'react-dom/client';
+
+import App from '../src/App';
+import { fillEmptyStorage } from './sampleData';
+import { createBrowserServices } from './services/createBrowserServices';
+
+const services = createBrowserServices();
+
+const sampleCount = Number(
+  new URLSearchParams(location.search).get('sampleCount'),
+);
+if (sampleCount > 0) {
+  await fillEmptyStorage(services.keyValueStorage, sampleCount);
+}
+
+createRoot(document.getElementById('root')).render(<App services={services} />);
