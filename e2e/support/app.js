@@ -1,0 +1,93 @@
+import { readFile } from 'node:fs/promises';
+
+import { parse as parseCsv } from 'csv-parse/sync';
+
+import { START_MS } from '../../test/builders';
+
+/** Writes `entries` to the IndexedDB database that async-storage opens. */
+export const seedStorage = async (page, entries) => {
+  await page.route('**/seed', route =>
+    route.fulfill({ contentType: 'text/html', body: '' }),
+  );
+  await page.goto('/seed');
+  await page.unroute('**/seed');
+  await page.evaluate(
+    json =>
+      new Promise(resolve => {
+        const request = indexedDB.open('pulsemark', 1);
+        request.onupgradeneeded = () => {
+          const store = request.result.createObjectStore('entries');
+          Object.entries(JSON.parse(json)).forEach(([key, value]) =>
+            store.put(value, key),
+          );
+        };
+        request.onsuccess = () => resolve(request.result.close());
+      }),
+    JSON.stringify(entries),
+  );
+};
+
+export const launchApp = async (
+  page,
+  { entries = {}, nowMs = START_MS } = {},
+) => {
+  await seedStorage(page, entries);
+  await page.clock.install({ time: nowMs });
+  await page.goto('/');
+  await page.getByTestId('tab-code').waitFor();
+};
+
+export const getButton = (scope, name) =>
+  scope.getByRole('button', { name, exact: true });
+
+export const tapButton = (scope, name) => getButton(scope, name).tap();
+
+export const openTab = (page, name) => page.getByTestId(`tab-${name}`).tap();
+
+export const openFirstLog = async page => {
+  await openTab(page, 'logs');
+  await page.getByTestId('log-row').first().tap();
+};
+
+/** Taps an export button and returns the file's name and its rows by column name. */
+export const downloadCsv = async (page, buttonName) => {
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    tapButton(page, buttonName),
+  ]);
+  const content = await readFile(await download.path());
+  return {
+    fileName: download.suggestedFilename(),
+    rows: parseCsv(content, { bom: true, columns: true }),
+  };
+};
+
+export const failStorageWrites = page =>
+  page.evaluate(() => {
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('Simulated full disk', 'QuotaExceededError');
+    };
+  });
+
+/** Drags one finger from the centre of `locator` by `deltaX` and `deltaY`. */
+export const dragFinger = async (locator, deltaX, deltaY) => {
+  const page = locator.page();
+  await locator.tap({ trial: true });
+  const box = await locator.boundingBox();
+  const session = await page.context().newCDPSession(page);
+  const sendTouch = async (type, fraction) => {
+    const x = box.x + box.width / 2 + deltaX * fraction;
+    const y = box.y + box.height / 2 + deltaY * fraction;
+    await session.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: type === 'touchEnd' ? [] : [{ x, y }],
+    });
+    await page.waitForTimeout(type === 'touchStart' ? 150 : 20);
+  };
+
+  await sendTouch('touchStart', 0);
+  for (let step = 1; step <= 10; step += 1) {
+    await sendTouch('touchMove', step / 10);
+  }
+  await sendTouch('touchEnd', 1);
+};
