@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { StatusBar } from 'react-native';
 import { Provider } from 'react-redux';
 
@@ -11,31 +11,30 @@ import RootNavigator from './navigation/RootNavigator';
 import { createAppStore } from './store/createAppStore';
 import { loadLaunchState } from './store/thunks/launchThunks';
 
+// The store outlives every component: a retry after an error, or Android
+// recreating the activity, keeps the running code and its queued writes.
+const getStore = weakMapMemoize(services => {
+  const store = createAppStore(services);
+  store.dispatch(loadLaunchState());
+  return store;
+});
+
 /** `services` holds the device adapters: see `createDeviceServices`. */
-const App = ({ services }) => {
-  // Above the error boundaries, so that a retry keeps the running code.
-  const [store] = useState(() => createAppStore(services));
-
-  useEffect(() => {
-    store.dispatch(loadLaunchState());
-  }, [store]);
-
-  return (
-    <ServicesContext value={services}>
-      <Provider store={store}>
-        <RootView>
-          <ThemeProvider>
-            <StatusBar barStyle="light-content" />
-            <ErrorBoundary>
-              <AppContent>
-                <RootNavigator />
-              </AppContent>
-            </ErrorBoundary>
-          </ThemeProvider>
-        </RootView>
-      </Provider>
-    </ServicesContext>
-  );
-};
+const App = ({ services }) => (
+  <ServicesContext value={services}>
+    <Provider store={getStore(services)}>
+      <RootView>
+        <ThemeProvider>
+          <StatusBar barStyle="light-content" />
+          <ErrorBoundary>
+            <AppContent>
+              <RootNavigator />
+            </AppContent>
+          </ErrorBoundary>
+        </ThemeProvider>
+      </RootView>
+    </Provider>
+  </ServicesContext>
+);
 
 export default App;

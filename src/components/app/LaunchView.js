@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 
-import { LIGHT_COLORS } from '../../config/colors';
-import Icon from '../common/Icon';
+import logo from '../../assets/logo.json';
 
 /** Continues the native launch screen, which has one colour in both themes. */
 const LaunchView = () => (
@@ -11,7 +11,9 @@ const LaunchView = () => (
     aria-label="Starting Pulsemark"
     style={styles.view}
   >
-    <Icon name="heart-pulse" size={120} color="onHeader" />
+    <Svg width={120} height={120} viewBox={`0 0 ${logo.size} ${logo.size}`}>
+      <Path d={logo.path} fill="white" fillRule="evenodd" />
+    </Svg>
   </View>
 );
 
@@ -20,7 +22,7 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: LIGHT_COLORS.primary,
+    backgroundColor: logo.backgroundColor,
   },
 });
 

@@ -1,0 +1,3 @@
+<resources>
+    <color name="primary">#006657</color>
+</resources>
