@@ -13,8 +13,12 @@ export const useLiveLayout = () => {
   const insets = useSafeAreaInsets();
   const isWide = width >= MIN_WIDE_WIDTH;
   const safeHeight = height - insets.top - insets.bottom;
-  if (width < MIN_REGULAR_WIDTH || safeHeight < MIN_REGULAR_HEIGHT) {
-    return { isWide, sizes: LIVE_SIZES.compact };
-  }
-  return { isWide, sizes: isWide ? LIVE_SIZES.wide : LIVE_SIZES.regular };
+  const isCompact =
+    width < MIN_REGULAR_WIDTH || safeHeight < MIN_REGULAR_HEIGHT;
+  const fullSizes = isWide ? LIVE_SIZES.wide : LIVE_SIZES.regular;
+  return {
+    isWide,
+    isCompact,
+    sizes: isCompact ? LIVE_SIZES.compact : fullSizes,
+  };
 };

@@ -4,7 +4,9 @@ import { findLimitMessage } from '../domain/eventLimit';
 import { hasClockChanged } from '../domain/logEntries';
 import { findSuggestedTransition } from '../domain/suggestions';
 import { isClockBehindRecord } from '../domain/timers';
+import { findLastEnteredEvent, getUndoRemainingSec } from '../domain/undo';
 import { useClockValue } from './useClockValue';
+import { useLiveLayout } from './useLiveLayout';
 import { useLogEvent } from './useLogEvent';
 import { useSoundNotice } from './useSoundNotice';
 
@@ -54,6 +56,15 @@ export const useLiveNotice = record => {
   const isClockBehind = useClockValue(nowMs =>
     isClockBehindRecord(record, nowMs),
   );
+  const { isCompact } = useLiveLayout();
+  const lastEnteredEvent = findLastEnteredEvent(record);
+  // A short feed has room for Undo or a notice, and Undo is the more urgent.
+  const isUndoPreferred = useClockValue(
+    nowMs =>
+      isCompact &&
+      lastEnteredEvent !== null &&
+      getUndoRemainingSec(lastEnteredEvent, nowMs) > 0,
+  );
   const limitMessage = findLimitMessage(events);
   const suggestion = findSuggestedTransition(events);
 
@@ -71,7 +82,7 @@ export const useLiveNotice = record => {
       onAction: () => logDraft({ type: suggestion.type }, 'medium'),
     },
     (isClockBehind || hasClockChanged(events)) && CLOCK_NOTICE,
-    showsNoAlertsNotice && NO_ALERTS_NOTICE,
+    showsNoAlertsNotice && !isUndoPreferred && NO_ALERTS_NOTICE,
   ];
   return (
     notices.find(notice => notice && !dismissedIds.includes(notice.id)) ?? null

@@ -1,6 +1,6 @@
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
 import { useMemo } from 'react';
-import { useColorScheme } from 'react-native';
+import { useColorScheme, useWindowDimensions } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 
@@ -16,7 +16,9 @@ const PAPER_SETTINGS = {
 
 const ThemeProvider = ({ children }) => {
   const appearance = useSelector(state => selectSettings(state).appearance);
-  const textScale = useSelector(state => selectSettings(state).textScale);
+  const { fontScale } = useWindowDimensions();
+  const textScale =
+    fontScale * useSelector(state => selectSettings(state).textScale);
   const systemAppearance = useColorScheme();
   const isMotionReduced = useIsMotionReduced();
   const isDark =

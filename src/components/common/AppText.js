@@ -40,12 +40,12 @@ const AppText = ({
     maxScale = contextMaxScale,
     ...defaults
   } = VARIANTS[variant];
-  const appScale = Math.min(textScale, maxScale);
-  const fontSize = (size ?? defaults.size) * appScale;
+  const fontSize = (size ?? defaults.size) * Math.min(textScale, maxScale);
 
   return (
     <Text
-      maxFontSizeMultiplier={maxScale / appScale}
+      // textScale includes the system size. Android's own limit ignores lineHeight.
+      allowFontScaling={false}
       style={[
         styles.text,
         {

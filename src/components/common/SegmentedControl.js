@@ -14,6 +14,7 @@ const SegmentedControl = ({
   labelsByValue,
   value,
   background,
+  isStretched = false,
   onChange,
 }) => (
   <MaxTextScaleContext value={MAX_TEXT_SCALE}>
@@ -32,7 +33,7 @@ const SegmentedControl = ({
             aria-checked={isSelected}
             background={isSelected ? 'primary' : 'transparent'}
             onPress={() => onChange(segmentValue)}
-            style={styles.segment}
+            style={[styles.segment, isStretched && styles.stretched]}
           >
             <AppText
               variant="control"
@@ -49,8 +50,9 @@ const SegmentedControl = ({
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', padding: 3, borderRadius: RADIUS.control + 2 },
+  // In Yoga, a growing child also stretches a content-sized parent.
+  stretched: { flexGrow: 1 },
   segment: {
-    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     minWidth: 56,

@@ -34,7 +34,7 @@ const TextField = ({
   const maxScale = useContext(MaxTextScaleContext);
   const [isFocused, setIsFocused] = useState(false);
   const { fontFamily, fontSize } = VARIANTS[variant];
-  const appScale = Math.min(textScale, maxScale);
+  const scale = Math.min(textScale, maxScale);
   const focusColor = isFocused ? colors.primary : colors.outline;
   const { length } = field.text;
   const { resetFilter } = useContext(PressFilterContext);
@@ -68,13 +68,13 @@ const TextField = ({
             autoCorrect={false}
             autoComplete="off"
             keyboardAppearance={dark ? 'dark' : 'light'}
-            maxFontSizeMultiplier={maxScale / appScale}
+            allowFontScaling={false}
             placeholderTextColor={colors.secondaryText}
             cursorColor={colors.primary}
             style={[
               styles.input,
               inputProps.multiline && styles.multiline,
-              { color: colors.text, fontFamily, fontSize: fontSize * appScale },
+              { color: colors.text, fontFamily, fontSize: fontSize * scale },
             ]}
             {...inputProps}
           />

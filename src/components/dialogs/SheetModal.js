@@ -1,29 +1,23 @@
 import { useEffect, useState } from 'react';
-import {
-  KeyboardAvoidingView,
-  Pressable,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useTheme } from 'react-native-paper';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SHEET_SHADOW } from '../../config/theme';
 import { useCurrentDialog } from '../../context/DialogContext';
 import { useLiveLayout } from '../../hooks/useLiveLayout';
+import SheetViewport from './SheetViewport';
 
 const ANIMATION_MS = 180;
 const INPUT_DELAY_MS = 300;
 const BACKDROP_OPACITY = 0.45;
 
-/** Positions a sheet: below the CPR timer, above the keyboard, over its backdrop. */
+/** The surface of a sheet, with its backdrop and its response to Android Back. */
 const SheetModal = ({ label, onRequestClose, children }) => {
   const { colors, isMotionReduced } = useTheme();
-  const insets = useSafeAreaInsets();
-  const { isWide, sizes } = useLiveLayout();
+  const { isWide } = useLiveLayout();
   const { hasBackdrop } = useCurrentDialog();
-  // The second half of the double tap that opened the sheet must not select in it.
+  // An overlay absorbs the second half of the double tap that opened the sheet.
   const [isInteractive, setIsInteractive] = useState(!hasBackdrop);
 
   useEffect(() => {
@@ -56,19 +50,14 @@ const SheetModal = ({ label, onRequestClose, children }) => {
       onBackButtonPress={onRequestClose}
       style={styles.modal}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        // The keyboard may cover the sheet's own bottom inset.
-        keyboardVerticalOffset={-insets.bottom}
-        style={[styles.container, { paddingTop: insets.top + sizes.sheetTop }]}
-      >
+      <SheetViewport>
         <View
           testID="dialog"
           role="dialog"
           aria-label={label}
           aria-modal={hasBackdrop}
           onAccessibilityEscape={onRequestClose}
-          pointerEvents={isInteractive ? 'auto' : 'none'}
+          collapsable={false}
           style={[
             styles.sheet,
             isWide && !hasBackdrop && styles.besideControls,
@@ -76,8 +65,11 @@ const SheetModal = ({ label, onRequestClose, children }) => {
           ]}
         >
           {children}
+          {!isInteractive && (
+            <View collapsable={false} style={StyleSheet.absoluteFill} />
+          )}
         </View>
-      </KeyboardAvoidingView>
+      </SheetViewport>
     </Modal>
   );
 };
@@ -85,7 +77,7 @@ const SheetModal = ({ label, onRequestClose, children }) => {
 const styles = StyleSheet.create({
   modal: { margin: 0 },
   backdrop: { flex: 1 },
-  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+
   sheet: {
     flexShrink: 1,
     alignSelf: 'center',

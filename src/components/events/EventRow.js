@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 
@@ -100,7 +100,17 @@ const EventRow = ({ entry, controls, isReadOnly = false }) => {
           {content}
         </View>
       )}
-      {controls}
+      {controls && (
+        // A press beside a control, such as on the clock time, is a press on the row.
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={openCorrection}
+          style={styles.controls}
+        >
+          {controls}
+        </Pressable>
+      )}
     </View>
   );
 };
@@ -120,6 +130,11 @@ const styles = StyleSheet.create({
     minHeight: 52,
     paddingLeft: SPACING.md,
     paddingVertical: SPACING.xs,
+  },
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'stretch',
   },
   description: {
     flex: 1,

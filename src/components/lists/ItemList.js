@@ -55,7 +55,7 @@ const ItemList = ({ kind }) => {
       }
       onContentSizeChange={scrollToAddedItem}
       keyboardShouldPersistTaps="handled"
-      automaticallyAdjustKeyboardInsets
+      keyboardDismissMode="on-drag"
       ListEmptyComponent={
         <Card isPadded>
           <AppText variant="title">{`No ${pluralName}`}</AppText>

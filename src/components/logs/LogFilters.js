@@ -7,6 +7,7 @@ import Chip from '../common/Chip';
 import IconButton from '../common/IconButton';
 
 const SEARCH_LABEL = 'Search by label or date';
+const MAX_TEXT_SCALE = 1.4;
 
 /** Edits `filter`, which is `{ query, outcome }`. */
 const LogFilters = ({ filter, onChange }) => {
@@ -32,11 +33,14 @@ const LogFilters = ({ filter, onChange }) => {
         aria-label={SEARCH_LABEL}
         autoCorrect={false}
         keyboardAppearance={dark ? 'dark' : 'light'}
-        maxFontSizeMultiplier={1.3}
+        allowFontScaling={false}
         right={renderClearButton}
         inputStyle={[
           styles.input,
-          { fontSize: 16 * textScale, color: colors.text },
+          {
+            fontSize: 16 * Math.min(textScale, MAX_TEXT_SCALE),
+            color: colors.text,
+          },
         ]}
         style={[styles.search, { borderColor: colors.outline }]}
       />

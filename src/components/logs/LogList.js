@@ -27,7 +27,7 @@ const LogList = ({ codes }) => {
       initialNumToRender={7}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
-      automaticallyAdjustKeyboardInsets
+      keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
     />
   );

@@ -67,7 +67,9 @@ const LogRow = ({ code }) => {
           onPress={openLog}
           style={styles.button}
         >
-          <LogRowContent code={code} />
+          <View style={styles.content}>
+            <LogRowContent code={code} />
+          </View>
         </RectButton>
       </Card>
     </Swipeable>
@@ -78,6 +80,7 @@ const styles = StyleSheet.create({
   container: { paddingVertical: 5 },
   card: { marginHorizontal: SPACING.lg },
   button: { borderRadius: RADIUS.card },
+  content: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   action: { width: 96, paddingVertical: 5 },
   deleteButton: {
     flex: 1,

@@ -34,7 +34,7 @@ const LogRowContent = ({ code }) => {
   );
 
   return (
-    <View style={styles.content}>
+    <>
       <Row>
         <AppText variant="title" style={styles.title}>
           {`${date}, ${time}`}
@@ -63,12 +63,11 @@ const LogRowContent = ({ code }) => {
           text={`${code.epiCount} epi`}
         />
       </View>
-    </View>
+    </>
   );
 };
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   title: { flex: 1 },
   figures: {
     flexDirection: 'row',

@@ -24,17 +24,16 @@ const BeatFlash = ({ color }) => {
     }
     const intervalMs = getBeatIntervalMs(metronomeBpm);
     const phase = ((Date.now() - (playbackStartMs ?? 0)) / intervalMs) % 1;
-    beatCount.setOffset(phase);
     const animation = Animated.loop(
       Animated.timing(beatCount, {
-        toValue: BEATS_PER_ITERATION,
+        toValue: phase + BEATS_PER_ITERATION,
         duration: BEATS_PER_ITERATION * intervalMs,
         easing: Easing.linear,
         isInteraction: false,
         useNativeDriver: true,
       }),
     );
-    beatCount.setValue(0);
+    beatCount.setValue(phase);
     animation.start();
     return () => animation.stop();
   }, [beatCount, isForeground, metronomeBpm, playbackStartMs]);

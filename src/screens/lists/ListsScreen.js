@@ -18,6 +18,7 @@ const ListsScreen = ({ route, navigation }) => {
           label="List"
           labelsByValue={LIST_KIND_LABELS}
           value={kind}
+          isStretched
           onChange={nextKind => navigation.setParams({ kind: nextKind })}
         />
         <AddItemField key={kind} kind={kind} />
