@@ -1,0 +1,132 @@
+import {
+  applyCommandAt,
+  buildFullRecord,
+  buildRecord,
+  findEventId,
+  listOffsetsSec,
+} from '../../../test/builders';
+import { logDueCycles, logEvent, undoEvent } from '../commands/liveCommands';
+
+const RUNNING_RECORD = buildRecord([[0, 'cpr_start']]);
+
+const syncAt = (record, offset, settings) =>
+  applyCommandAt(record, offset, logDueCycles, null, { settings });
+
+const listCycles = record => listOffsetsSec(record, 'cpr_cycle');
+
+test('stamps missed cycles at their true boundaries', () => {
+  expect(listCycles(syncAt(RUNNING_RECORD, '06:30'))).toEqual([120, 240, 360]);
+});
+
+test('returns the same record when no cycle is due', () => {
+  const record = syncAt(RUNNING_RECORD, '06:30');
+
+  expect(syncAt(record, '06:31')).toBe(record);
+});
+
+test('does not count a pause toward a cycle', () => {
+  const record = buildRecord([
+    [0, 'cpr_start'],
+    [60, 'cpr_pause'],
+    [100, 'cpr_start'],
+  ]);
+
+  expect(listCycles(syncAt(record, 200))).toEqual([160]);
+});
+
+test('logs a due cycle before an event at the same instant', () => {
+  const { events } = applyCommandAt(RUNNING_RECORD, 120, logEvent, {
+    type: 'epi',
+  });
+
+  expect(events.map(event => event.type)).toEqual([
+    'cpr_start',
+    'cpr_cycle',
+    'epi',
+  ]);
+});
+
+test('begins a new cycle at a restart', () => {
+  const record = buildRecord([
+    [0, 'cpr_start'],
+    [50, 'cpr_restart'],
+  ]);
+
+  expect(listCycles(syncAt(record, 200))).toEqual([170]);
+});
+
+test.each([
+  [false, [120]],
+  [true, [170]],
+])(
+  'with restartCycleOnRhythmOrShock %s, a shock at 50 s gives cycles %j',
+  (isEnabled, expectedCycles) => {
+    const settings = { restartCycleOnRhythmOrShock: isEnabled };
+    const record = buildRecord(
+      [
+        [0, 'cpr_start'],
+        [50, 'shock'],
+      ],
+      { settings },
+    );
+
+    expect(listCycles(syncAt(record, 200))).toEqual(expectedCycles);
+  },
+);
+
+test('regenerates the cycle that an undone pause had delayed', () => {
+  const record = buildRecord([
+    [0, 'cpr_start'],
+    [117, 'cpr_pause'],
+  ]);
+
+  const result = applyCommandAt(record, 123, undoEvent, {
+    eventId: findEventId(record, 'cpr_pause'),
+  });
+
+  expect(listCycles(result)).toEqual([120]);
+});
+
+describe('an interval changed during a code', () => {
+  test('keeps logged cycles and applies to the current one', () => {
+    const settings = { cprIntervalSec: 180 };
+    const record = syncAt(RUNNING_RECORD, 130, settings);
+
+    expect(listCycles(syncAt(record, 500, settings))).toEqual([120, 300, 480]);
+  });
+
+  test('adds one cycle at once when the new interval has passed several times', () => {
+    const record = buildRecord([[0, 'cpr_start']], {
+      settings: { cprIntervalSec: 300 },
+    });
+
+    expect(listCycles(syncAt(record, 250, { cprIntervalSec: 60 }))).toEqual([
+      250,
+    ]);
+  });
+
+  test('adds that cycle during a pause too', () => {
+    const record = buildRecord([
+      [0, 'cpr_start'],
+      [100, 'cpr_pause'],
+    ]);
+
+    expect(listCycles(syncAt(record, 105, { cprIntervalSec: 60 }))).toEqual([
+      105,
+    ]);
+  });
+});
+
+test('logs no cycle from two hours after the last user event', () => {
+  const record = syncAt(RUNNING_RECORD, 30 * 24 * 3600);
+
+  expect(listCycles(record).at(-1)).toBe(7080);
+});
+
+test('logs no cycle beyond the event limit', () => {
+  const record = applyCommandAt(buildFullRecord(2998), 0, logEvent, {
+    type: 'cpr_start',
+  });
+
+  expect(listCycles(syncAt(record, 600))).toEqual([120]);
+});
