@@ -1,8 +1,12 @@
 import { createRoot } from 'react-dom/client';
+import { enableScreens } from 'react-native-screens';
 
 import App from '../src/App';
 import { fillEmptyStorage } from './sampleData';
 import { createBrowserServices } from './services/createBrowserServices';
+
+// Hides inactive tabs, as the library does by default on a phone.
+enableScreens();
 
 const services = createBrowserServices();
 

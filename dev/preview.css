@@ -49,3 +49,8 @@ body {
     box-shadow: 0 8px 40px rgb(0 0 0 / 25%);
   }
 }
+
+/* Without this, the browser takes a touch on a drag handle for a scroll. */
+[data-testid='drag-handle'] {
+  touch-action: none;
+}

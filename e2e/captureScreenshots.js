@@ -5,12 +5,12 @@ import { VARIANTS } from './scenes/variants';
 
 test.use({ deviceScaleFactor: 2 });
 
-for (const variant of VARIANTS) {
+for (const [variantName, variant] of Object.entries(VARIANTS)) {
   for (const [sceneName, scene] of Object.entries(SCENES)) {
-    test(`${variant.name} ${sceneName}`, async ({ page }) => {
+    test(`${variantName} ${sceneName}`, async ({ page }) => {
       await openScene(page, scene, variant);
       await page.screenshot({
-        path: `build/screenshots/${variant.name}/${sceneName}.png`,
+        path: `build/screenshots/${variantName}/${sceneName}.png`,
       });
     });
   }

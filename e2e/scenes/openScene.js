@@ -5,6 +5,7 @@ import { launchApp } from '../support/app';
 import { CODE_SCENES } from './codeScenes';
 import { LOG_SCENES } from './logScenes';
 import { PREFERENCE_SCENES } from './preferenceScenes';
+import { applyVariant } from './variants';
 
 /**
  * A scene is one state of the app: what is stored (`records`, `settings`,
@@ -45,12 +46,7 @@ const buildSceneEntries = (scene, variant) => {
 };
 
 export const openScene = async (page, scene, variant) => {
-  await page.setViewportSize(variant.viewport);
-  await page.emulateMedia({ colorScheme: variant.colorScheme });
-  const session = await page.context().newCDPSession(page);
-  await session.send('Emulation.setSafeAreaInsetsOverride', {
-    insets: variant.insets,
-  });
+  await applyVariant(page, variant);
   await page.addInitScript(
     value => Object.defineProperty(Notification, 'permission', { value }),
     scene.notificationPermission ?? 'granted',

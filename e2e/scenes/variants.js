@@ -17,16 +17,25 @@ const DEVICES = {
   '820x1180': TABLET,
   '360x640-largest': {
     ...SMALL_PHONE,
+    // With Android's three-button navigation bar.
+    insets: { top: 24, bottom: 48 },
     hasLongNames: true,
     settings: { textScale: 1.3, clock24h: false },
   },
 };
 
-export const VARIANTS = Object.entries(DEVICES).flatMap(
-  ([deviceName, device]) =>
-    ['light', 'dark'].map(colorScheme => ({
-      ...device,
-      name: `${deviceName}-${colorScheme}`,
-      colorScheme,
-    })),
+export const VARIANTS = Object.fromEntries(
+  Object.entries(DEVICES).flatMap(([deviceName, device]) =>
+    ['light', 'dark'].map(colorScheme => [
+      `${deviceName}-${colorScheme}`,
+      { ...device, colorScheme },
+    ]),
+  ),
 );
+
+export const applyVariant = async (page, { viewport, colorScheme, insets }) => {
+  await page.setViewportSize(viewport);
+  await page.emulateMedia({ colorScheme });
+  const client = await page.context().newCDPSession(page);
+  await client.send('Emulation.setSafeAreaInsetsOverride', { insets });
+};

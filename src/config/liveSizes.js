@@ -19,7 +19,7 @@ export const LIVE_SIZES = {
     treatmentButtonHeight: 56,
     chipHeight: 48,
     actionHeight: 50,
-    sheetTop: 144,
+    sheetTop: 138,
   },
   regular: {
     gap: 8,

@@ -98,7 +98,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     width: 40,
     height: 4,
-    marginTop: SPACING.sm,
+    marginTop: 6,
     borderRadius: 2,
   },
   header: {
@@ -110,13 +110,8 @@ const styles = StyleSheet.create({
   body: {
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
-    paddingBottom: SPACING.xs,
   },
-  footer: {
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-    paddingBottom: SPACING.md,
-  },
+  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: 10 },
 });
 
 export default Sheet;

@@ -1,6 +1,5 @@
 import { StyleSheet } from 'react-native';
 
-import { SPACING } from '../../config/theme';
 import Button from '../common/Button';
 import Row from '../common/Row';
 
@@ -21,8 +20,8 @@ export const createConfirmButton = (label, onPress) => ({
 });
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'stretch', paddingTop: SPACING.sm },
-  button: { flexGrow: 1, flexShrink: 1, minHeight: 52 },
+  row: { alignItems: 'stretch' },
+  button: { flexGrow: 1, flexShrink: 1, minHeight: 50 },
 });
 
 export default SheetButtons;

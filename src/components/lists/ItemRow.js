@@ -1,4 +1,4 @@
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../config/theme';
@@ -27,6 +27,12 @@ const ItemRow = ({
   const runAction = useRunAction();
   const { name, hidden, dosePresets } = item;
 
+  const startDrag = () => {
+    onDragStart();
+    // On Android, true stops the list from scrolling with this touch.
+    return true;
+  };
+
   return (
     <Row
       testID="list-item-row"
@@ -42,16 +48,17 @@ const ItemRow = ({
       ]}
     >
       {/* Screen readers reorder with Move up and Move down instead. */}
-      <Pressable
+      <View
         testID="drag-handle"
         aria-hidden
-        tabIndex={-1}
-        onPressIn={onDragStart}
-        onPressOut={onDragEnd}
+        onStartShouldSetResponder={() => true}
+        onResponderGrant={startDrag}
+        onResponderRelease={onDragEnd}
+        onTouchCancel={onDragEnd}
         style={styles.handle}
       >
         <Icon name="drag-vertical" size={24} color="secondaryText" />
-      </Pressable>
+      </View>
       <Touchable
         accessibilityHint="Edits this item"
         onPress={() => openDialog(<EditItemSheet item={item} />)}

@@ -39,6 +39,7 @@ const EventFeed = ({ record: { code, events } }) => {
       <MaxTextScaleContext value={MAX_ROW_TEXT_SCALE}>
         <VirtualizedList
           ref={listRef}
+          tabIndex={0}
           data={listLogEntries(events)}
           getItem={getNewestFirst}
           getItemCount={getEntryCount}

@@ -29,6 +29,7 @@ const LogFilters = ({ filter, onChange }) => {
         onChangeText={changeQuery}
         placeholder={SEARCH_LABEL}
         placeholderTextColor={colors.secondaryText}
+        icon="magnify"
         role="searchbox"
         aria-label={SEARCH_LABEL}
         autoCorrect={false}
