@@ -27,6 +27,12 @@ module.exports = defineConfig({
       testMatch: 'devServer.check.js',
       use: { baseURL: `http://localhost:${DEV_PORT}` },
     },
+    {
+      name: 'bench',
+      testDir: 'bench',
+      testMatch: ['screens.js', 'memory.js'],
+      timeout: 240_000,
+    },
     { name: 'screenshots', testMatch: 'captureScreenshots.js' },
   ],
   webServer: [

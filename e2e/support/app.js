@@ -1,7 +1,21 @@
 import { readFile } from 'node:fs/promises';
 
+import { splitIntoBatches } from '../../src/utils/async';
 import { START_MS } from '../../test/builders';
 import { parseCsv } from '../../test/parseCsv';
+
+const SEED_BATCH_SIZE = 500;
+
+const putEntries = json =>
+  new Promise(resolve => {
+    const request = indexedDB.open('pulsemark', 1);
+    request.onupgradeneeded = () => request.result.createObjectStore('entries');
+    request.onsuccess = () => {
+      const transaction = request.result.transaction('entries', 'readwrite');
+      JSON.parse(json).forEach(([key, value]) => transaction.objectStore('entries').put(value, key));
+      transaction.oncomplete = () => resolve(request.result.close());
+    };
+  });
 
 /** Writes `entries` to the IndexedDB database that async-storage opens. */
 export const seedStorage = async (page, entries) => {
@@ -10,20 +24,9 @@ export const seedStorage = async (page, entries) => {
   );
   await page.goto('/seed');
   await page.unroute('**/seed');
-  await page.evaluate(
-    json =>
-      new Promise(resolve => {
-        const request = indexedDB.open('pulsemark', 1);
-        request.onupgradeneeded = () => {
-          const store = request.result.createObjectStore('entries');
-          Object.entries(JSON.parse(json)).forEach(([key, value]) =>
-            store.put(value, key),
-          );
-        };
-        request.onsuccess = () => resolve(request.result.close());
-      }),
-    JSON.stringify(entries),
-  );
+  for (const batch of splitIntoBatches(Object.entries(entries), SEED_BATCH_SIZE)) {
+    await page.evaluate(putEntries, JSON.stringify(batch));
+  }
 };
 
 export const launchApp = async (

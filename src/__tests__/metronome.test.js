@@ -10,7 +10,7 @@ import {
   renderLiveCode,
 } from '../../test/renderApp';
 
-const SILENT_MODE_MESSAGE = 'Silent mode has muted the metronome.';
+const SILENT_MODE_MESSAGE = 'Metronome muted by silent mode.';
 
 const toggleMetronome = async () => {
   await advanceTime(1000);

@@ -6,7 +6,7 @@ export const LIVE_SIZES = {
   compact: {
     gap: 6,
     cardPadding: 4,
-    headerPadding: 6,
+    headerPadding: 4,
     maxTextScale: 1.05,
     elapsedFontSize: 32,
     cprFontSize: 44,
@@ -18,7 +18,7 @@ export const LIVE_SIZES = {
     restartButtonWidth: 54,
     treatmentButtonHeight: 56,
     chipHeight: 48,
-    actionHeight: 50,
+    actionHeight: 48,
     sheetTop: 138,
   },
   regular: {
@@ -56,5 +56,25 @@ export const LIVE_SIZES = {
     chipHeight: 56,
     actionHeight: 80,
     sheetTop: 220,
+  },
+  // A tablet in portrait. The CPR timer has its own row, above the buttons.
+  tall: {
+    gap: 16,
+    cardPadding: 12,
+    headerPadding: 12,
+    maxTextScale: 1.15,
+    elapsedFontSize: 52,
+    cprFontSize: 112,
+    cprTimerMinWidth: '100%',
+    timerFontSize: 36,
+    buttonFontSize: 20,
+    actionFontSize: 14,
+    cprButtonWidth: '68%',
+    cprButtonHeight: 120,
+    restartButtonWidth: '30%',
+    treatmentButtonHeight: 168,
+    chipHeight: 80,
+    actionHeight: 120,
+    sheetTop: 280,
   },
 };

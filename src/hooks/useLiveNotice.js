@@ -6,9 +6,9 @@ import { findSuggestedTransition } from '../domain/suggestions';
 import { isClockBehindRecord } from '../domain/timers';
 import { findLastEnteredEvent, getUndoRemainingSec } from '../domain/undo';
 import { useClockValue } from './useClockValue';
-import { useLiveLayout } from './useLiveLayout';
 import { useLogEvent } from './useLogEvent';
 import { useSoundNotice } from './useSoundNotice';
+import { useWindowLayout } from './useWindowLayout';
 
 const SUGGESTIONS = {
   rosc: {
@@ -26,8 +26,7 @@ const SUGGESTIONS = {
 const CLOCK_NOTICE = {
   id: 'clockChanged',
   icon: 'clock-alert-outline',
-  message:
-    'The phone’s clock changed, so timers may read short. Restart resets the CPR timer.',
+  message: 'The clock changed: timers may read short. Restart the CPR cycle.',
 };
 
 const NO_ALERTS_NOTICE = {
@@ -56,7 +55,7 @@ export const useLiveNotice = record => {
   const isClockBehind = useClockValue(nowMs =>
     isClockBehindRecord(record, nowMs),
   );
-  const { isCompact } = useLiveLayout();
+  const { isCompact } = useWindowLayout();
   const lastEnteredEvent = findLastEnteredEvent(record);
   // A short feed has room for Undo or a notice, and Undo is the more urgent.
   const isUndoPreferred = useClockValue(

@@ -12,7 +12,7 @@ import { runCommand } from '../store/thunks/codeThunks';
 const SILENT_MODE_NOTICE = {
   id: 'silentMode',
   icon: 'volume-off',
-  message: 'Silent mode has muted the metronome.',
+  message: 'Metronome muted by silent mode.',
   actionLabel: 'Play anyway',
 };
 

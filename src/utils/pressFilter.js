@@ -13,7 +13,9 @@ const isRepeat = (previous, press) => {
   }
   // The first tap replaced its control, so the second landed on another one.
   const distance = Math.hypot(press.x - previous.x, press.y - previous.y);
-  return elapsedMs < DOUBLE_TAP_MS && distance < DOUBLE_TAP_DISTANCE;
+  // A press from a keyboard or a screen reader has no position.
+  const isTouch = press.x > 0 || press.y > 0;
+  return isTouch && elapsedMs < DOUBLE_TAP_MS && distance < DOUBLE_TAP_DISTANCE;
 };
 
 export const createPressFilter = () => {

@@ -24,23 +24,28 @@ const VARIANTS = {
   },
 };
 
-/** `color` is a theme token. `size`, `weight` and `color` override the variant's. */
+/**
+ * `size`, `weight` and `color` (a theme token) override the variant's. `maxScale`
+ * further limits the text size, for text in a narrow column.
+ */
 const AppText = ({
   variant = 'body',
   size,
   weight,
   color,
+  maxScale = Infinity,
   style,
   ...textProps
 }) => {
   const { colors, textScale } = useTheme();
   const contextMaxScale = useContext(MaxTextScaleContext);
-  const {
-    lineRatio = 1.3,
-    maxScale = contextMaxScale,
-    ...defaults
-  } = VARIANTS[variant];
-  const fontSize = (size ?? defaults.size) * Math.min(textScale, maxScale);
+  const { lineRatio = 1.3, ...defaults } = VARIANTS[variant];
+  const scale = Math.min(
+    textScale,
+    maxScale,
+    defaults.maxScale ?? contextMaxScale,
+  );
+  const fontSize = (size ?? defaults.size) * scale;
 
   return (
     <Text

@@ -8,7 +8,7 @@ import HeaderBar from './HeaderBar';
 import IconButton from './IconButton';
 import Row from './Row';
 
-const MAX_HEADER_TEXT_SCALE = 1.3;
+const MAX_HEADER_TEXT_SCALE = 1.15;
 
 const Screen = ({ title, subtitle, onBack, actions, footer, children }) => {
   const { colors } = useTheme();

@@ -56,6 +56,7 @@ const EventFormSheet = ({
     <Sheet
       hasUnsavedInput={fields.some(field => field.isDirty)}
       buttons={[...extraButtons, createConfirmButton(saveLabel, saveEvent)]}
+      firstFieldError={timeField.error}
       {...sheetProps}
     >
       {isTimeEditable && (

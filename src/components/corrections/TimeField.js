@@ -29,7 +29,7 @@ const TimeField = ({ field, stepNamePrefix, ...textFieldProps }) => (
   <>
     <TextField
       field={field}
-      variant="value"
+      variant={field.text === '' ? 'text' : 'value'}
       suffix={describeOffset(field.offsetMs)}
       // Android's numeric keypads have no colon; 1432 and 14.32 are accepted too.
       keyboardType={

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -20,6 +20,7 @@ const DEFAULT_MAX_TEXT_SCALE = 1.5;
 /**
  * A bottom sheet whose `children` scroll between the header and `buttons`. With
  * `hasUnsavedInput`, closing it asks first. `headerAction` replaces Close.
+ * A `firstFieldError` scrolls that field back into view.
  */
 const Sheet = ({
   title,
@@ -27,6 +28,7 @@ const Sheet = ({
   headerAction,
   buttons,
   error,
+  firstFieldError = null,
   hasUnsavedInput = false,
   maxTextScale = DEFAULT_MAX_TEXT_SCALE,
   children,
@@ -35,7 +37,14 @@ const Sheet = ({
   const insets = useSafeAreaInsets();
   const { closeDialog } = useCurrentDialog();
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
+  const scrollViewRef = useRef(null);
   useAnnouncement(title);
+
+  useEffect(() => {
+    if (firstFieldError !== null) {
+      scrollViewRef.current.scrollTo({ y: 0, animated: false });
+    }
+  }, [firstFieldError]);
 
   const requestClose = () =>
     hasUnsavedInput ? setIsConfirmingClose(true) : closeDialog();
@@ -72,6 +81,7 @@ const Sheet = ({
           )}
         </Row>
         <ScrollView
+          ref={scrollViewRef}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}

@@ -5,7 +5,7 @@ import { useTheme } from 'react-native-paper';
 
 import { RADIUS, SHEET_SHADOW } from '../../config/theme';
 import { useCurrentDialog } from '../../context/DialogContext';
-import { useLiveLayout } from '../../hooks/useLiveLayout';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import SheetViewport from './SheetViewport';
 
 const ANIMATION_MS = 180;
@@ -15,7 +15,7 @@ const BACKDROP_OPACITY = 0.45;
 /** The surface of a sheet, with its backdrop and its response to Android Back. */
 const SheetModal = ({ label, onRequestClose, children }) => {
   const { colors, isMotionReduced } = useTheme();
-  const { isWide } = useLiveLayout();
+  const { isWide } = useWindowLayout();
   const { hasBackdrop } = useCurrentDialog();
   // An overlay absorbs the second half of the double tap that opened the sheet.
   const [isInteractive, setIsInteractive] = useState(!hasBackdrop);

@@ -6,7 +6,7 @@ import { useSelector } from 'react-redux';
 import { MaxTextScaleContext } from '../../context/MaxTextScaleContext';
 import { WindowSizeContext } from '../../context/WindowSizeContext';
 import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
-import { useLiveLayout } from '../../hooks/useLiveLayout';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { selectActiveRecord } from '../../store/selectors';
 import RunningCodeBar from '../alerts/RunningCodeBar';
 
@@ -20,7 +20,7 @@ const MIN_SHEET_HEIGHT = 240;
 const SheetViewport = ({ children }) => {
   const insets = useSafeAreaInsets();
   const { height } = useContext(WindowSizeContext);
-  const { sizes } = useLiveLayout();
+  const { sizes } = useWindowLayout();
   const keyboardHeight = useKeyboardHeight();
   const timerBottom = insets.top + sizes.sheetTop;
   const maxTop = height - keyboardHeight - insets.bottom - MIN_SHEET_HEIGHT;

@@ -8,7 +8,7 @@ import AppText from '../common/AppText';
 const EventClockTime = ({ event }) => {
   const clock24h = useSelector(selectClock24h);
   return (
-    <AppText variant="secondary" style={styles.time}>
+    <AppText variant="secondary" maxScale={1} style={styles.time}>
       {formatClockTime(event.at, event.utcOffsetMin, clock24h)}
     </AppText>
   );

@@ -17,6 +17,7 @@ import CodeTimeSheet from '../corrections/CodeTimeSheet';
 import CorrectEventSheet from '../corrections/CorrectEventSheet';
 import EventClockTime from './EventClockTime';
 
+const ROW_HEIGHT = 52;
 const MAX_INLINE_DETAIL_LENGTH = 12;
 
 const EventDescription = ({ entry }) => {
@@ -70,7 +71,7 @@ const EventRow = ({ entry, controls, isReadOnly = false }) => {
 
   const content = (
     <>
-      <AppText variant="control" color="secondaryText">
+      <AppText variant="control" color="secondaryText" maxScale={1.1}>
         {formatDuration(event.offsetMs)}
       </AppText>
       <Icon name={icon} color={color} />
@@ -127,14 +128,15 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
-    minHeight: 52,
+    minHeight: ROW_HEIGHT,
     paddingLeft: SPACING.md,
     paddingVertical: SPACING.xs,
   },
   controls: {
     flexDirection: 'row',
     alignItems: 'center',
-    alignSelf: 'stretch',
+    alignSelf: 'flex-start',
+    height: ROW_HEIGHT,
   },
   description: {
     flex: 1,

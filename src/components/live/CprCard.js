@@ -27,8 +27,11 @@ const CprCard = ({ record, sizes }) => {
 
   return (
     <TimerCard testID="cpr-card" tone={tone} sizes={sizes}>
-      <Row gap={6}>
-        <View accessible style={styles.timer}>
+      <Row gap={6} style={styles.main}>
+        <View
+          accessible
+          style={[styles.timer, { minWidth: sizes.cprTimerMinWidth }]}
+        >
           <TimerLabel
             text={describeCprStatus(timer)}
             icon={isRosc ? 'heart-pulse' : LEVEL_ICONS[timer.level]}
@@ -69,6 +72,7 @@ const CprCard = ({ record, sizes }) => {
 };
 
 const styles = StyleSheet.create({
+  main: { flexWrap: 'wrap', justifyContent: 'flex-end' },
   timer: { flex: 1 },
   time: { letterSpacing: -1 },
   footer: { justifyContent: 'flex-end' },

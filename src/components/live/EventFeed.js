@@ -2,14 +2,11 @@ import { useEffect, useRef } from 'react';
 import { StyleSheet, VirtualizedList } from 'react-native';
 
 import { SPACING } from '../../config/theme';
-import { MaxTextScaleContext } from '../../context/MaxTextScaleContext';
 import { listLogEntries } from '../../domain/logEntries';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 import FeedHeader from './FeedHeader';
 import FeedRow from './FeedRow';
-
-const MAX_ROW_TEXT_SCALE = 1.3;
 
 const getNewestFirst = (entries, index) => entries[entries.length - 1 - index];
 const getEntryCount = entries => entries.length;
@@ -36,24 +33,23 @@ const EventFeed = ({ record: { code, events } }) => {
   return (
     <Card style={styles.card}>
       <FeedHeader codeId={code.id} />
-      <MaxTextScaleContext value={MAX_ROW_TEXT_SCALE}>
-        <VirtualizedList
-          ref={listRef}
-          tabIndex={0}
-          data={listLogEntries(events)}
-          getItem={getNewestFirst}
-          getItemCount={getEntryCount}
-          keyExtractor={getEntryKey}
-          renderItem={renderEntry}
-          ListEmptyComponent={EmptyFeed}
-          initialNumToRender={8}
-          windowSize={3}
-          keyboardShouldPersistTaps="handled"
-          onScroll={event => {
-            isScrolledRef.current = event.nativeEvent.contentOffset.y > 0;
-          }}
-        />
-      </MaxTextScaleContext>
+
+      <VirtualizedList
+        ref={listRef}
+        tabIndex={0}
+        data={listLogEntries(events)}
+        getItem={getNewestFirst}
+        getItemCount={getEntryCount}
+        keyExtractor={getEntryKey}
+        renderItem={renderEntry}
+        ListEmptyComponent={EmptyFeed}
+        initialNumToRender={8}
+        windowSize={3}
+        keyboardShouldPersistTaps="handled"
+        onScroll={event => {
+          isScrolledRef.current = event.nativeEvent.contentOffset.y > 0;
+        }}
+      />
     </Card>
   );
 };

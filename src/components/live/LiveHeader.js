@@ -42,7 +42,13 @@ const LiveHeader = ({ codeId, startedAt, utcOffsetMin, isRosc, sizes }) => {
         >
           <ElapsedTime startedAt={startedAt} size={sizes.elapsedFontSize} />
           <Row gap={SPACING.xs}>
-            <AppText variant="caption" color="headerSubtitle" numberOfLines={1}>
+            <AppText
+              variant="caption"
+              size={sizes.actionFontSize}
+              maxScale={1}
+              color="headerSubtitle"
+              numberOfLines={1}
+            >
               {`Started ${formatShortClockTime(startedAt, utcOffsetMin, clock24h)}`}
             </AppText>
             <Icon name="pencil-outline" size={14} color="headerSubtitle" />

@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
+import { RADIUS } from '../../config/theme';
 import { useOpenDialog } from '../../context/DialogContext';
 import { useLogEvent } from '../../hooks/useLogEvent';
 import { selectVisibleItems } from '../../store/selectors';
@@ -33,7 +34,11 @@ const RhythmRow = ({ latestRhythm, sizes }) => {
           labelProps={hasLongNames ? LONG_NAME_PROPS : SHORT_NAME_PROPS}
           isSelected={name === latestRhythm}
           onPress={() => logDraft({ type: 'rhythm', label: name })}
-          style={[chipStyle, styles.rhythmChip]}
+          style={[
+            chipStyle,
+            styles.rhythmChip,
+            hasLongNames && styles.longNameChip,
+          ]}
         />
       ))}
       <Chip
@@ -49,6 +54,7 @@ const RhythmRow = ({ latestRhythm, sizes }) => {
 const styles = StyleSheet.create({
   chip: { flexGrow: 1, paddingHorizontal: 6 },
   rhythmChip: { flexShrink: 1 },
+  longNameChip: { paddingHorizontal: 2, borderRadius: RADIUS.control },
 });
 
 export default memo(RhythmRow);

@@ -36,7 +36,7 @@ const LogRowContent = ({ code }) => {
   return (
     <>
       <Row>
-        <AppText variant="title" style={styles.title}>
+        <AppText variant="title" maxScale={1.15} style={styles.title}>
           {`${date}, ${time}`}
         </AppText>
         <OutcomeBadge code={code} />

@@ -28,7 +28,11 @@ const OutcomeBadge = ({ code, isEditable = false }) => {
         { backgroundColor: colors[background] },
       ]}
     >
-      <AppText variant={isEditable ? 'control' : 'label'} color={color}>
+      <AppText
+        variant={isEditable ? 'control' : 'label'}
+        color={color}
+        maxScale={1.15}
+      >
         {getOutcomeLabel(code)}
       </AppText>
       {isEditable && <Icon name="pencil-outline" size={14} color={color} />}

@@ -17,6 +17,8 @@ import Sheet from '../dialogs/Sheet';
 import MedicationRow from './MedicationRow';
 import TypedEventSheet from './TypedEventSheet';
 
+const MAX_HALF_WIDTH_NAME_LENGTH = 18;
+
 const MEDICATION_SUBTITLES = {
   all: 'Adult doses. Tap the name to log without one.',
   some: 'Default doses are adult doses. Tap the name to log without one.',
@@ -95,7 +97,10 @@ const PickerSheet = ({ kind }) => {
             labelProps={{ size: 16 }}
             variant="tonal"
             onPress={() => logItem(name, '')}
-            style={styles.option}
+            style={[
+              styles.option,
+              name.length > MAX_HALF_WIDTH_NAME_LENGTH && styles.fullWidth,
+            ]}
           />
         ))}
       </View>
@@ -105,6 +110,7 @@ const PickerSheet = ({ kind }) => {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  fullWidth: { flexBasis: '100%' },
   option: {
     flexGrow: 1,
     flexBasis: '45%',

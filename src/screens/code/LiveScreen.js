@@ -17,12 +17,12 @@ import { MaxTextScaleContext } from '../../context/MaxTextScaleContext';
 import { useServices } from '../../context/ServicesContext';
 import { findLastEventByType } from '../../domain/events';
 import { replayEvents } from '../../domain/replay';
-import { useLiveLayout } from '../../hooks/useLiveLayout';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 
 const LiveScreen = ({ record }) => {
   const { colors } = useTheme();
   const { screenWakeLock } = useServices();
-  const { isWide, sizes } = useLiveLayout();
+  const { isWide, sizes } = useWindowLayout();
   const { code, events } = record;
   const { gap } = sizes;
   const isRosc = replayEvents(events).phase === 'rosc';

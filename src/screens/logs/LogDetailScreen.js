@@ -32,7 +32,9 @@ const describePeriod = ({ startedAt, utcOffsetMin }, events, clock24h) => {
         clock24h,
       ),
   ];
-  return `${formatDate(startedAt, utcOffsetMin)} · ${joinParts(times, ' to ')}`;
+  // Non-breaking spaces make a narrow header wrap after the date.
+  const range = joinParts(times, ' to ').replace(/ /g, '\u00A0');
+  return `${formatDate(startedAt, utcOffsetMin)} · ${range}`;
 };
 
 /** Loads the events of a log. It is shown until they are in the store. */

@@ -42,3 +42,11 @@ test('accepts a repeat when another press came between', () => {
     ),
   ).toBe(true);
 });
+
+test('accepts quick presses on two controls that have no position', () => {
+  const position = { x: 0, y: 0 };
+
+  expect(
+    acceptAfterFirstPress({ ...position, controlId: 'shock' }, { ...position, controlId: 'rosc' }),
+  ).toBe(true);
+});
