@@ -12,7 +12,9 @@ const putEntries = json =>
     request.onupgradeneeded = () => request.result.createObjectStore('entries');
     request.onsuccess = () => {
       const transaction = request.result.transaction('entries', 'readwrite');
-      JSON.parse(json).forEach(([key, value]) => transaction.objectStore('entries').put(value, key));
+      JSON.parse(json).forEach(([key, value]) =>
+        transaction.objectStore('entries').put(value, key),
+      );
       transaction.oncomplete = () => resolve(request.result.close());
     };
   });
@@ -24,7 +26,10 @@ export const seedStorage = async (page, entries) => {
   );
   await page.goto('/seed');
   await page.unroute('**/seed');
-  for (const batch of splitIntoBatches(Object.entries(entries), SEED_BATCH_SIZE)) {
+  for (const batch of splitIntoBatches(
+    Object.entries(entries),
+    SEED_BATCH_SIZE,
+  )) {
     await page.evaluate(putEntries, JSON.stringify(batch));
   }
 };

@@ -13,9 +13,11 @@ import {
   renderLiveCode,
   renderLogDetail,
 } from '../../test/renderApp';
-import RhythmRow from '../components/live/RhythmRow';
+import EventRow from '../components/events/EventRow';
 
-jest.mock('../components/live/RhythmRow', () => jest.fn(() => null));
+jest.mock('../components/events/EventRow', () =>
+  jest.fn(jest.requireActual('../components/events/EventRow').default),
+);
 
 const SAVE_FAILURE_MESSAGE = 'Could not save — event kept in memory, retrying';
 const MONTH_MS = 30 * 24 * 3_600_000;
@@ -210,11 +212,12 @@ test('the live screen says when the event limit is reached', async () => {
 test('the retry of the error boundary keeps a dose that is only in memory', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => {});
   await renderWithStorageMode('failing');
-  RhythmRow.mockImplementation(() => {
+  const renderRow = EventRow.getMockImplementation();
+  EventRow.mockImplementation(() => {
     throw new Error('Simulated render failure');
   });
   await pressButtons('Epinephrine');
-  RhythmRow.mockImplementation(() => null);
+  EventRow.mockImplementation(renderRow);
   jest.setSystemTime(getTimeMs(20));
 
   await pressButtons('Try again');

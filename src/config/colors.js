@@ -13,7 +13,6 @@ const SHARED_COLORS = {
   alarm: '#B3172F',
   onAlarm: '#FFFFFF',
   alarmControl: '#C03C50',
-  ripple: 'rgba(128, 128, 128, 0.35)',
   scrim: '#000000',
 };
 

@@ -1,3 +1,5 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
 import { MAX_CODE_TEXT_LENGTH, MAX_EVENT_COUNT } from '../constants/limits';
 import { ValidationError } from './ValidationError';
 
@@ -15,7 +17,9 @@ const sumTextLength = events => {
 const TEXT_LIMIT_MESSAGE = 'This code is full: it cannot hold more text.';
 const COUNT_LIMIT_MESSAGE = `This code is full: it holds ${MAX_EVENT_COUNT} events.`;
 
-const hasTextCapacity = events => sumTextLength(events) < MAX_CODE_TEXT_LENGTH;
+const hasTextCapacity = weakMapMemoize(
+  events => sumTextLength(events) < MAX_CODE_TEXT_LENGTH,
+);
 
 /** Returns the message that says why no event can be added, or null. */
 export const findLimitMessage = events => {

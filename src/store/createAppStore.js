@@ -12,7 +12,13 @@ import { createWriteQueue } from './writeQueue';
 export const createAppStore = services => {
   const writeQueue = createWriteQueue(services.keyValueStorage, {
     onFailure: () => store.dispatch(writeFailed()),
-    onDrain: () => store.dispatch(writesConfirmed()),
+    onDrain: () => {
+      // Every dispatch runs every selector, so the usual case has none.
+      const { isWriteFailing, unsavedIds } = store.getState().storage;
+      if (isWriteFailing || unsavedIds.length > 0) {
+        store.dispatch(writesConfirmed());
+      }
+    },
   });
   const extraArgument = {
     services,

@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { findLastEventByType } from '../domain/events';
 import { listItemsOfKind } from '../domain/lists';
 import { replayEvents } from '../domain/replay';
 
@@ -20,8 +21,17 @@ export const selectVisibleItems = createSelector([selectItemsOfKind], items =>
 
 export const selectActiveRecord = state => state.activeCode.record;
 
-export const selectActiveCodeId = state =>
-  selectActiveRecord(state)?.code.id ?? null;
+export const selectActiveCode = state => selectActiveRecord(state)?.code;
+
+export const selectIsInRosc = state => {
+  const record = selectActiveRecord(state);
+  return record !== null && replayEvents(record.events).phase === 'rosc';
+};
+
+export const selectLatestRhythm = state =>
+  findLastEventByType(selectActiveRecord(state)?.events ?? [], 'rhythm')?.label;
+
+export const selectActiveCodeId = state => selectActiveCode(state)?.id ?? null;
 
 export const selectSavedCodes = state => state.logs.codes;
 
@@ -46,12 +56,14 @@ export const selectIsUnsaved = (state, id) =>
 
 /** ROSC silences the metronome and leaves its switch on, for a re-arrest. */
 export const selectIsMetronomeRunning = state =>
-  state.activeCode.isMetronomeOn &&
-  replayEvents(selectActiveRecord(state).events).phase !== 'rosc';
+  state.activeCode.isMetronomeOn && !selectIsInRosc(state);
 
 export const selectIsMetronomeMuted = state =>
   state.device.soundState.isSilentMode &&
-  selectActiveRecord(state)?.code.silentModeWarning !== 'overridden';
+  selectActiveCode(state)?.silentModeWarning !== 'overridden';
 
 export const selectAreAlertsAllowed = state =>
   state.device.notificationPermission === 'granted';
+
+export const selectLastEnteredEventId = state =>
+  selectActiveCode(state)?.lastEnteredEventId;

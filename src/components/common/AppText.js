@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { useContext } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { useTheme } from 'react-native-paper';
@@ -24,6 +25,21 @@ const VARIANTS = {
   },
 };
 
+// The app has a few dozen combinations, so each becomes one shared style.
+const getTextStyle = weakMapMemoize(
+  (color, fontFamily, fontSize, lineHeight) =>
+    StyleSheet.create({
+      text: {
+        color,
+        fontFamily,
+        fontSize,
+        lineHeight,
+        includeFontPadding: false,
+        textAlign: 'left',
+      },
+    }).text,
+);
+
 /**
  * `size`, `weight` and `color` (a theme token) override the variant's. `maxScale`
  * further limits the text size, for text in a narrow column.
@@ -46,28 +62,21 @@ const AppText = ({
     defaults.maxScale ?? contextMaxScale,
   );
   const fontSize = (size ?? defaults.size) * scale;
+  const textStyle = getTextStyle(
+    colors[color ?? defaults.color],
+    FONT_FAMILIES[weight ?? defaults.weight],
+    fontSize,
+    Math.round(fontSize * lineRatio),
+  );
 
   return (
     <Text
       // textScale includes the system size. Android's own limit ignores lineHeight.
       allowFontScaling={false}
-      style={[
-        styles.text,
-        {
-          color: colors[color ?? defaults.color],
-          fontFamily: FONT_FAMILIES[weight ?? defaults.weight],
-          fontSize,
-          lineHeight: Math.round(fontSize * lineRatio),
-        },
-        style,
-      ]}
+      style={[textStyle, style]}
       {...textProps}
     />
   );
 };
-
-const styles = StyleSheet.create({
-  text: { includeFontPadding: false, textAlign: 'left' },
-});
 
 export default AppText;

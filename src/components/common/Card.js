@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from 'react-native-paper';
 
 import { CARD_SHADOW, RADIUS, SPACING } from '../../config/theme';
+import { useFillStyle } from '../../hooks/useFillStyle';
 
 /** `background` and `border` are theme tokens. */
 const Card = ({
@@ -11,13 +11,13 @@ const Card = ({
   style,
   ...viewProps
 }) => {
-  const { colors } = useTheme();
+  const fillStyle = useFillStyle(background, border);
   return (
     <View
       style={[
         styles.card,
-        { backgroundColor: colors[background] },
-        border && [styles.bordered, { borderColor: colors[border] }],
+        fillStyle,
+        border && styles.bordered,
         isPadded && styles.padded,
         style,
       ]}

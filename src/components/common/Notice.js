@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
-import { useTheme } from 'react-native-paper';
 
 import { RADIUS, SPACING } from '../../config/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useFillStyle } from '../../hooks/useFillStyle';
 import AppText from './AppText';
 import Button from './Button';
 import Icon from './Icon';
@@ -31,20 +31,12 @@ const Notice = ({
   onDismiss,
   style,
 }) => {
-  const { colors } = useTheme();
   const { background, border, iconColor } = VARIANTS[variant];
+  const fillStyle = useFillStyle(background, border);
   useAnnouncement(message);
 
   return (
-    <Row
-      testID="notice"
-      gap={0}
-      style={[
-        styles.notice,
-        { backgroundColor: colors[background], borderColor: colors[border] },
-        style,
-      ]}
-    >
+    <Row testID="notice" gap={0} style={[styles.notice, fillStyle, style]}>
       <Icon name={icon} color={iconColor} />
       <AppText
         variant="caption"

@@ -1,9 +1,9 @@
 import { useContext, useId } from 'react';
-import { StyleSheet } from 'react-native';
-import { TouchableRipple, useTheme } from 'react-native-paper';
+import { Pressable, StyleSheet } from 'react-native';
 
 import { MIN_TOUCH_SIZE } from '../../config/theme';
 import { PressFilterContext } from '../../context/PressFilterContext';
+import { useFillStyle } from '../../hooks/useFillStyle';
 import { REPEAT_WINDOW_MS } from '../../utils/pressFilter';
 
 /**
@@ -19,7 +19,7 @@ const Touchable = ({
   children,
   ...pressableProps
 }) => {
-  const { colors } = useTheme();
+  const fillStyle = useFillStyle(background, border);
   const { acceptPress } = useContext(PressFilterContext);
   const controlId = useId();
 
@@ -31,29 +31,28 @@ const Touchable = ({
   };
 
   return (
-    <TouchableRipple
+    <Pressable
       role="button"
-      borderless
-      rippleColor={colors.ripple}
-      underlayColor={colors.ripple}
       onPress={handlePress}
-      style={[
+      style={({ pressed }) => [
         styles.touchable,
-        { backgroundColor: colors[background] },
-        border && [styles.bordered, { borderColor: colors[border] }],
+        fillStyle,
+        border && styles.bordered,
         pressableProps.disabled && styles.disabled,
         style,
+        pressed && styles.pressed,
       ]}
       {...pressableProps}
     >
-      <>{children}</>
-    </TouchableRipple>
+      {children}
+    </Pressable>
   );
 };
 
 const styles = StyleSheet.create({
   touchable: { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE },
   bordered: { borderWidth: 1 },
+  pressed: { opacity: 0.55 },
   disabled: { opacity: 0.45 },
 });
 

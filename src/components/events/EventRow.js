@@ -1,5 +1,4 @@
-import { Pressable, StyleSheet, View } from 'react-native';
-import { useTheme } from 'react-native-paper';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { EVENT_APPEARANCE } from '../../config/eventAppearance';
@@ -7,6 +6,7 @@ import { SPACING } from '../../config/theme';
 import { useOpenDialog } from '../../context/DialogContext';
 import { isUserEvent } from '../../domain/events';
 import { listEntryFlags } from '../../domain/logEntries';
+import { useFillStyle } from '../../hooks/useFillStyle';
 import { selectClock24h, selectIsUnsaved } from '../../store/selectors';
 import { capitalizeText, joinParts } from '../../utils/formatText';
 import { formatDuration, formatSeconds } from '../../utils/formatTime';
@@ -15,9 +15,8 @@ import Icon from '../common/Icon';
 import Touchable from '../common/Touchable';
 import CodeTimeSheet from '../corrections/CodeTimeSheet';
 import CorrectEventSheet from '../corrections/CorrectEventSheet';
-import EventClockTime from './EventClockTime';
 
-const ROW_HEIGHT = 52;
+export const MIN_ROW_HEIGHT = 52;
 const MAX_INLINE_DETAIL_LENGTH = 12;
 
 const EventDescription = ({ entry }) => {
@@ -53,9 +52,9 @@ const EventDescription = ({ entry }) => {
   );
 };
 
-/** One log entry. Pressing it corrects the event. `controls` replace the clock time. */
-const EventRow = ({ entry, controls, isReadOnly = false }) => {
-  const { colors } = useTheme();
+/** One log entry. Pressing it corrects the event. `controls` are buttons beside it. */
+const EventRow = ({ entry, trailingText, controls, isReadOnly = false }) => {
+  const fillStyle = useFillStyle('surface', 'divider');
   const openDialog = useOpenDialog();
   const { event } = entry;
   const { icon, color } = EVENT_APPEARANCE[event.type];
@@ -76,18 +75,12 @@ const EventRow = ({ entry, controls, isReadOnly = false }) => {
       </AppText>
       <Icon name={icon} color={color} />
       <EventDescription entry={entry} />
-      {!controls && <EventClockTime event={event} />}
+      {trailingText}
     </>
   );
 
   return (
-    <View
-      testID="event-row"
-      style={[
-        styles.row,
-        { backgroundColor: colors.surface, borderColor: colors.divider },
-      ]}
-    >
+    <View testID="event-row" style={[styles.row, fillStyle]}>
       {isUserEvent(event) && !isReadOnly ? (
         <Touchable
           accessibilityHint="Corrects this event"
@@ -101,17 +94,7 @@ const EventRow = ({ entry, controls, isReadOnly = false }) => {
           {content}
         </View>
       )}
-      {controls && (
-        // A press beside a control, such as on the clock time, is a press on the row.
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          onPress={openCorrection}
-          style={styles.controls}
-        >
-          {controls}
-        </Pressable>
-      )}
+      {controls}
     </View>
   );
 };
@@ -128,15 +111,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
-    minHeight: ROW_HEIGHT,
+    minHeight: MIN_ROW_HEIGHT,
     paddingLeft: SPACING.md,
     paddingVertical: SPACING.xs,
-  },
-  controls: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    alignSelf: 'flex-start',
-    height: ROW_HEIGHT,
   },
   description: {
     flex: 1,

@@ -3,7 +3,7 @@ import { useRunAction } from '../../hooks/useRunAction';
 import { runCommand } from '../../store/thunks/codeThunks';
 import Button from '../common/Button';
 
-const UndoButton = ({ event, remainingSec, onUndone }) => {
+const UndoButton = ({ event, remainingSec, onUndone, style }) => {
   const runAction = useRunAction();
 
   const handlePress = async () => {
@@ -18,6 +18,7 @@ const UndoButton = ({ event, remainingSec, onUndone }) => {
       variant="tonal"
       isSmall
       onPress={handlePress}
+      style={style}
     />
   );
 };

@@ -1,15 +1,17 @@
-import { memo } from 'react';
 import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
 
 import { CARD_SHADOW } from '../../config/theme';
 import { useOpenDialog } from '../../context/DialogContext';
 import { useLogEvent } from '../../hooks/useLogEvent';
+import { selectIsInRosc } from '../../store/selectors';
 import Row from '../common/Row';
 import StackedButton from '../common/StackedButton';
 import NoteSheet from '../events/NoteSheet';
 import PickerSheet from '../pickers/PickerSheet';
 
-const ActionRow = ({ codeId, isRosc, sizes }) => {
+const ActionRow = ({ codeId, sizes }) => {
+  const isRosc = useSelector(selectIsInRosc);
   const logDraft = useLogEvent();
   const openDialog = useOpenDialog();
   const actions = [
@@ -57,4 +59,4 @@ const styles = StyleSheet.create({
   button: { flex: 1, boxShadow: CARD_SHADOW },
 });
 
-export default memo(ActionRow);
+export default ActionRow;

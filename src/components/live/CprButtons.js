@@ -14,6 +14,22 @@ const ACTIONS_BY_PHASE = {
   rosc: { label: 'Re-arrest', icon: 'heart-flash', type: 'rearrest' },
 };
 
+const RestartButton = memo(function RestartButton({ disabled, tone, sizes }) {
+  const logDraft = useLogEvent();
+  return (
+    <StackedButton
+      icon="restart"
+      label="Restart"
+      accessibilityHint="Begins a new CPR cycle"
+      color={tone.accent}
+      background={tone.control}
+      disabled={disabled}
+      onPress={() => logDraft({ type: 'cpr_restart' }, 'medium')}
+      style={{ width: sizes.restartButtonWidth, height: sizes.cprButtonHeight }}
+    />
+  );
+});
+
 const CprButtons = ({ phase, tone, sizes }) => {
   const logDraft = useLogEvent();
   const { label, icon, type } = ACTIONS_BY_PHASE[phase];
@@ -22,15 +38,10 @@ const CprButtons = ({ phase, tone, sizes }) => {
   return (
     <>
       {phase !== 'rosc' && (
-        <StackedButton
-          icon="restart"
-          label="Restart"
-          accessibilityHint="Begins a new CPR cycle"
-          color={tone.accent}
-          background={tone.control}
+        <RestartButton
           disabled={phase === 'waiting'}
-          onPress={() => logDraft({ type: 'cpr_restart' }, 'medium')}
-          style={{ width: sizes.restartButtonWidth, height }}
+          tone={tone}
+          sizes={sizes}
         />
       )}
       <StackedButton

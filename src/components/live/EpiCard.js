@@ -1,37 +1,29 @@
-import { useCallback } from 'react';
+import { memo } from 'react';
 import { useSelector } from 'react-redux';
 
 import { logEpinephrine } from '../../domain/commands/liveCommands';
 import { getEpiTimer } from '../../domain/timers';
 import { useClockValue } from '../../hooks/useClockValue';
 import { useRunAction } from '../../hooks/useRunAction';
-import { selectSettings } from '../../store/selectors';
+import { selectActiveRecord, selectSettings } from '../../store/selectors';
 import { runCommand } from '../../store/thunks/codeThunks';
 import TreatmentButton from './TreatmentButton';
 import TreatmentCard from './TreatmentCard';
 
-const EpiCard = ({ record, sizes }) => {
+const EpiCardView = memo(function EpiCardView({ codeId, level, sizes }) {
   const runAction = useRunAction();
-  const { epiIntervalSec, epiDoseText } = useSelector(selectSettings);
-  const { elapsedMs, level } = useClockValue(nowMs =>
-    getEpiTimer(record, epiIntervalSec, nowMs),
-  );
-  const codeId = record.code.id;
+  const { epiDoseText } = useSelector(selectSettings);
+
   const isDue = level === 'alarm';
   const accentColor = isDue ? 'onAlarm' : 'medication';
 
-  const handlePress = useCallback(
-    () => runAction(runCommand(codeId, logEpinephrine), 'heavy'),
-    [codeId, runAction],
-  );
+  const handlePress = () =>
+    runAction(runCommand(codeId, logEpinephrine), 'heavy');
 
   return (
     <TreatmentCard
       type="epi"
       timerLabel={isDue ? 'Epi due' : 'Since epi'}
-      elapsedMs={elapsedMs}
-      countLabel="Doses"
-      count={record.code.epiCount}
       color={accentColor}
       level={level}
       sizes={sizes}
@@ -47,6 +39,15 @@ const EpiCard = ({ record, sizes }) => {
       />
     </TreatmentCard>
   );
+});
+
+const EpiCard = ({ sizes }) => {
+  const record = useSelector(selectActiveRecord);
+  const { epiIntervalSec } = useSelector(selectSettings);
+  const level = useClockValue(
+    nowMs => getEpiTimer(record, epiIntervalSec, nowMs).level,
+  );
+  return <EpiCardView codeId={record.code.id} level={level} sizes={sizes} />;
 };
 
 export default EpiCard;

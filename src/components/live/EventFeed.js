@@ -1,55 +1,87 @@
-import { useEffect, useRef } from 'react';
-import { StyleSheet, VirtualizedList } from 'react-native';
+import {
+  memo,
+  useContext,
+  useDeferredValue,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { SPACING } from '../../config/theme';
+import { WindowSizeContext } from '../../context/WindowSizeContext';
 import { listLogEntries } from '../../domain/logEntries';
+import { useRecord } from '../../hooks/useRecord';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
+import { MIN_ROW_HEIGHT } from '../events/EventRow';
 import FeedHeader from './FeedHeader';
 import FeedRow from './FeedRow';
 
-const getNewestFirst = (entries, index) => entries[entries.length - 1 - index];
-const getEntryCount = entries => entries.length;
-const getEntryKey = entry => entry.event.id;
-const renderEntry = ({ item }) => <FeedRow {...item} />;
+const FeedRows = ({ codeId, rowCount, onEntry }) => {
+  const { code, events } = useRecord(codeId);
+  const entries = listLogEntries(events);
+  // Deferred, so that the oldest row is unmounted after the new one is shown.
+  const startIndex = useDeferredValue(Math.max(0, entries.length - rowCount));
 
-const EmptyFeed = () => (
-  <AppText variant="secondary" style={styles.empty}>
-    Each tap is logged here with its time.
-  </AppText>
-);
-
-const EventFeed = ({ record: { code, events } }) => {
-  const listRef = useRef(null);
-  const isScrolledRef = useRef(false);
-
-  // Brings a new entry and its Undo into view.
+  const reportEntry = useEffectEvent(onEntry);
   useEffect(() => {
-    if (isScrolledRef.current) {
-      listRef.current.scrollToOffset({ offset: 0, animated: false });
-    }
+    reportEntry();
   }, [code.lastEnteredEventId]);
+
+  if (entries.length === 0) {
+    return (
+      <AppText variant="secondary" style={styles.empty}>
+        Each tap is logged here with its time.
+      </AppText>
+    );
+  }
+  return entries
+    .slice(startIndex)
+    .reverse()
+    .map(entry => <FeedRow key={entry.event.id} {...entry} />);
+};
+
+/**
+ * Mounts the newest rows, down to one window height below the scroll position.
+ * A virtualized list would render every mounted cell again for each new event.
+ */
+const EventFeed = ({ codeId }) => {
+  const { height } = useContext(WindowSizeContext);
+  const scrollViewRef = useRef(null);
+  const [scrolledPageCount, setScrolledPageCount] = useState(0);
+  const rowCount = Math.ceil(
+    ((scrolledPageCount + 1) * height) / MIN_ROW_HEIGHT,
+  );
+
+  const scrollToNewestRow = () => {
+    if (scrolledPageCount > 0) {
+      scrollViewRef.current.scrollTo({ y: 0, animated: false });
+    }
+  };
 
   return (
     <Card style={styles.card}>
-      <FeedHeader codeId={code.id} />
-
-      <VirtualizedList
-        ref={listRef}
+      <FeedHeader codeId={codeId} />
+      <ScrollView
+        ref={scrollViewRef}
+        testID="event-feed"
         tabIndex={0}
-        data={listLogEntries(events)}
-        getItem={getNewestFirst}
-        getItemCount={getEntryCount}
-        keyExtractor={getEntryKey}
-        renderItem={renderEntry}
-        ListEmptyComponent={EmptyFeed}
-        initialNumToRender={8}
-        windowSize={3}
         keyboardShouldPersistTaps="handled"
-        onScroll={event => {
-          isScrolledRef.current = event.nativeEvent.contentOffset.y > 0;
-        }}
-      />
+        scrollEventThrottle={50}
+        onScroll={({ nativeEvent }) =>
+          setScrolledPageCount(
+            Math.max(0, Math.ceil(nativeEvent.contentOffset.y / height)),
+          )
+        }
+      >
+        <FeedRows
+          codeId={codeId}
+          rowCount={rowCount}
+          onEntry={scrollToNewestRow}
+        />
+      </ScrollView>
     </Card>
   );
 };
@@ -59,4 +91,4 @@ const styles = StyleSheet.create({
   empty: { padding: SPACING.lg, textAlign: 'center' },
 });
 
-export default EventFeed;
+export default memo(EventFeed);

@@ -1,5 +1,3 @@
-import { memo } from 'react';
-
 import EarlierEventSheet from '../corrections/EarlierEventSheet';
 import EventListHeader from '../events/EventListHeader';
 import CausesSheet from './CausesSheet';
@@ -27,4 +25,4 @@ const FeedHeader = ({ codeId }) => (
   />
 );
 
-export default memo(FeedHeader);
+export default FeedHeader;

@@ -1,10 +1,9 @@
-import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { RADIUS, SPACING } from '../../config/theme';
 import { useOpenDialog } from '../../context/DialogContext';
-import { selectClock24h } from '../../store/selectors';
+import { selectActiveCode, selectClock24h } from '../../store/selectors';
 import { formatShortClockTime } from '../../utils/formatTime';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
@@ -17,9 +16,13 @@ import CodeTimeSheet from '../corrections/CodeTimeSheet';
 import DiscardSheet from '../lifecycle/DiscardSheet';
 import EndCodeSheet from '../lifecycle/EndCodeSheet';
 import MetronomeToggle from '../metronome/MetronomeToggle';
-import ElapsedTime from './ElapsedTime';
+import { TimeSinceFigure } from './CodeFigures';
 
-const LiveHeader = ({ codeId, startedAt, utcOffsetMin, isRosc, sizes }) => {
+const LiveHeader = ({ codeId, sizes }) => {
+  const startedAt = useSelector(state => selectActiveCode(state)?.startedAt);
+  const utcOffsetMin = useSelector(
+    state => selectActiveCode(state)?.utcOffsetMin,
+  );
   const openDialog = useOpenDialog();
   const clock24h = useSelector(selectClock24h);
 
@@ -40,7 +43,12 @@ const LiveHeader = ({ codeId, startedAt, utcOffsetMin, isRosc, sizes }) => {
           }
           style={styles.clock}
         >
-          <ElapsedTime startedAt={startedAt} size={sizes.elapsedFontSize} />
+          <TimeSinceFigure
+            testID="elapsed-time"
+            field="startedAt"
+            color="onHeader"
+            size={sizes.elapsedFontSize}
+          />
           <Row gap={SPACING.xs}>
             <AppText
               variant="caption"
@@ -54,7 +62,7 @@ const LiveHeader = ({ codeId, startedAt, utcOffsetMin, isRosc, sizes }) => {
             <Icon name="pencil-outline" size={14} color="headerSubtitle" />
           </Row>
         </Touchable>
-        <MetronomeToggle disabled={isRosc} />
+        <MetronomeToggle />
         <Button
           label="End code"
           variant="header"
@@ -72,4 +80,4 @@ const styles = StyleSheet.create({
   clock: { flex: 1, paddingLeft: 2, borderRadius: RADIUS.control / 2 },
 });
 
-export default memo(LiveHeader);
+export default LiveHeader;

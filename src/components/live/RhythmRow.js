@@ -1,11 +1,11 @@
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { RADIUS } from '../../config/theme';
 import { useOpenDialog } from '../../context/DialogContext';
 import { useLogEvent } from '../../hooks/useLogEvent';
-import { selectVisibleItems } from '../../store/selectors';
+import { selectLatestRhythm, selectVisibleItems } from '../../store/selectors';
 import Chip from '../common/Chip';
 import Row from '../common/Row';
 import PickerSheet from '../pickers/PickerSheet';
@@ -16,37 +16,60 @@ const MAX_TOTAL_NAME_LENGTH = 20;
 const SHORT_NAME_PROPS = { numberOfLines: 1 };
 const LONG_NAME_PROPS = { numberOfLines: 2, size: 12 };
 
-const RhythmRow = ({ latestRhythm, sizes }) => {
+const RhythmChip = memo(function RhythmChip({
+  name,
+  isSelected,
+  hasLongNames,
+  height,
+}) {
   const logDraft = useLogEvent();
+  return (
+    <Chip
+      label={name}
+      labelProps={hasLongNames ? LONG_NAME_PROPS : SHORT_NAME_PROPS}
+      isSelected={isSelected}
+      onPress={() => logDraft({ type: 'rhythm', label: name })}
+      style={[
+        styles.chip,
+        styles.rhythmChip,
+        hasLongNames && styles.longNameChip,
+        { height },
+      ]}
+    />
+  );
+});
+
+const PickerChip = memo(function PickerChip({ height }) {
   const openDialog = useOpenDialog();
+  return (
+    <Chip
+      label="Rhythm"
+      trailingIcon="chevron-down"
+      onPress={() => openDialog(<PickerSheet kind="rhythm" />)}
+      style={[styles.chip, { height }]}
+    />
+  );
+});
+
+const RhythmRow = ({ sizes }) => {
+  const latestRhythm = useDeferredValue(useSelector(selectLatestRhythm));
   const names = useSelector(state => selectVisibleItems(state, 'rhythm'))
     .slice(0, CHIP_COUNT)
     .map(item => item.name);
   const hasLongNames = names.join('').length > MAX_TOTAL_NAME_LENGTH;
-  const chipStyle = [styles.chip, { height: sizes.chipHeight }];
 
   return (
     <Row gap={sizes.gap - 2}>
       {names.map(name => (
-        <Chip
+        <RhythmChip
           key={name}
-          label={name}
-          labelProps={hasLongNames ? LONG_NAME_PROPS : SHORT_NAME_PROPS}
+          name={name}
           isSelected={name === latestRhythm}
-          onPress={() => logDraft({ type: 'rhythm', label: name })}
-          style={[
-            chipStyle,
-            styles.rhythmChip,
-            hasLongNames && styles.longNameChip,
-          ]}
+          hasLongNames={hasLongNames}
+          height={sizes.chipHeight}
         />
       ))}
-      <Chip
-        label="Rhythm"
-        trailingIcon="chevron-down"
-        onPress={() => openDialog(<PickerSheet kind="rhythm" />)}
-        style={chipStyle}
-      />
+      <PickerChip height={sizes.chipHeight} />
     </Row>
   );
 };
@@ -57,4 +80,4 @@ const styles = StyleSheet.create({
   longNameChip: { paddingHorizontal: 2, borderRadius: RADIUS.control },
 });
 
-export default memo(RhythmRow);
+export default RhythmRow;

@@ -1,24 +1,22 @@
-import { memo, useCallback } from 'react';
+import { useCallback } from 'react';
 import { useSelector } from 'react-redux';
 
 import { logShock } from '../../domain/commands/liveCommands';
 import { formatJoules } from '../../domain/input/joules';
 import { getConfiguredJoules } from '../../domain/settings';
-import { getTimeSinceMs } from '../../domain/timers';
 import { findLastEnteredEvent } from '../../domain/undo';
-import { useClockValue } from '../../hooks/useClockValue';
 import { useRunAction } from '../../hooks/useRunAction';
-import { selectSettings } from '../../store/selectors';
+import { selectActiveCode, selectSettings } from '../../store/selectors';
 import { runCommand } from '../../store/thunks/codeThunks';
 import { useOpenJoulesSheet } from '../events/JoulesSheet';
 import TreatmentButton from './TreatmentButton';
 import TreatmentCard from './TreatmentCard';
 
-const ShockCard = ({ codeId, shockCount, lastShockAt, sizes }) => {
+const ShockCard = ({ codeId, sizes }) => {
+  const shockCount = useSelector(state => selectActiveCode(state)?.shockCount);
   const runAction = useRunAction();
   const openJoulesSheet = useOpenJoulesSheet();
   const joules = getConfiguredJoules(useSelector(selectSettings), shockCount);
-  const elapsedMs = useClockValue(nowMs => getTimeSinceMs(lastShockAt, nowMs));
 
   const handlePress = useCallback(async () => {
     const { value: record } = await runAction(
@@ -35,9 +33,6 @@ const ShockCard = ({ codeId, shockCount, lastShockAt, sizes }) => {
     <TreatmentCard
       type="shock"
       timerLabel="Since shock"
-      elapsedMs={elapsedMs}
-      countLabel="Shocks"
-      count={shockCount}
       color="shock"
       sizes={sizes}
     >
@@ -54,4 +49,4 @@ const ShockCard = ({ codeId, shockCount, lastShockAt, sizes }) => {
   );
 };
 
-export default memo(ShockCard);
+export default ShockCard;

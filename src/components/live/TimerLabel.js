@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import AppText from '../common/AppText';
@@ -17,4 +18,4 @@ const styles = StyleSheet.create({
   row: { flexShrink: 1 },
 });
 
-export default TimerLabel;
+export default memo(TimerLabel);

@@ -1,26 +1,33 @@
 import { StyleSheet, View } from 'react-native';
 
 import { TIMER_TONES } from '../../config/timerTones';
-import { formatTimer } from '../../utils/formatTime';
-import AppText from '../common/AppText';
 import Row from '../common/Row';
+import { CountFigure, TimeSinceFigure } from './CodeFigures';
 import TimerCard from './TimerCard';
 import TimerLabel from './TimerLabel';
 import { LEVEL_ICONS } from './timerStatus';
+
+const TREATMENTS = {
+  shock: {
+    timeField: 'lastShockAt',
+    countField: 'shockCount',
+    countLabel: 'Shocks',
+  },
+  epi: { timeField: 'lastEpiAt', countField: 'epiCount', countLabel: 'Doses' },
+};
 
 /** The time since the last shock or dose and their count, above the button in `children`. */
 const TreatmentCard = ({
   type,
   timerLabel,
-  elapsedMs,
-  countLabel,
-  count,
   color,
   level = 'normal',
   sizes,
   children,
 }) => {
+  const { timeField, countField, countLabel } = TREATMENTS[type];
   const tone = TIMER_TONES[level];
+  const size = sizes.timerFontSize;
   return (
     <TimerCard
       testID={`${type}-card`}
@@ -35,26 +42,21 @@ const TreatmentCard = ({
             icon={LEVEL_ICONS[level]}
             color={tone.label}
           />
-          <AppText
+          <TimeSinceFigure
             testID={`time-since-${type}`}
-            variant="timer"
-            size={sizes.timerFontSize}
+            field={timeField}
+            size={size}
             color={tone.text}
-            numberOfLines={1}
-          >
-            {formatTimer(elapsedMs)}
-          </AppText>
+          />
         </View>
         <View accessible style={styles.count}>
           <TimerLabel text={countLabel} color={tone.label} />
-          <AppText
+          <CountFigure
             testID={`${type}-count`}
-            variant="timer"
-            size={sizes.timerFontSize}
+            field={countField}
+            size={size}
             color={color}
-          >
-            {count}
-          </AppText>
+          />
         </View>
       </Row>
       {children}

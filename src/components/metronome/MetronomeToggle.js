@@ -1,10 +1,10 @@
-import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { RADIUS, SPACING } from '../../config/theme';
 import {
+  selectIsInRosc,
   selectIsMetronomeMuted,
   selectIsMetronomeRunning,
   selectSettings,
@@ -15,7 +15,8 @@ import Icon from '../common/Icon';
 import Touchable from '../common/Touchable';
 import BeatFlash from './BeatFlash';
 
-const MetronomeToggle = ({ disabled }) => {
+const MetronomeToggle = () => {
+  const isInRosc = useSelector(selectIsInRosc);
   const dispatch = useDispatch();
   const { isMotionReduced } = useTheme();
   const { metronomeBpm } = useSelector(selectSettings);
@@ -29,7 +30,7 @@ const MetronomeToggle = ({ disabled }) => {
       role="switch"
       aria-label={`Metronome, ${metronomeBpm} per minute`}
       aria-checked={isRunning}
-      disabled={disabled}
+      disabled={isInRosc}
       background={isRunning ? 'accent' : 'transparent'}
       border={isRunning ? 'accent' : 'headerOutline'}
       onPress={() => dispatch(metronomeSwitched(!isRunning))}
@@ -54,7 +55,8 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
     paddingHorizontal: SPACING.sm,
     borderRadius: RADIUS.control,
+    overflow: 'hidden',
   },
 });
 
-export default memo(MetronomeToggle);
+export default MetronomeToggle;

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from 'react-native-paper';
 import { useDispatch } from 'react-redux';
 
 import { CONTENT_COLUMN, SPACING } from '../../config/theme';
 import { MaxTextScaleContext } from '../../context/MaxTextScaleContext';
+import { useFillStyle } from '../../hooks/useFillStyle';
 import { exportCode } from '../../store/thunks/exportThunks';
 import Button from '../common/Button';
 import Notice from '../common/Notice';
@@ -16,7 +16,7 @@ const MAX_TEXT_SCALE = 1.2;
 
 const ExportBar = ({ codeId }) => {
   const dispatch = useDispatch();
-  const { colors } = useTheme();
+  const fillStyle = useFillStyle('surface', 'divider');
   const [busyFormat, setBusyFormat] = useState(null);
   const [status, setStatus] = useState(null);
   const failureMessage = EXPORT_FAILURE_MESSAGES[status];
@@ -30,12 +30,7 @@ const ExportBar = ({ codeId }) => {
 
   return (
     <MaxTextScaleContext value={MAX_TEXT_SCALE}>
-      <View
-        style={[
-          styles.bar,
-          { backgroundColor: colors.surface, borderColor: colors.divider },
-        ]}
-      >
+      <View style={[styles.bar, fillStyle]}>
         <View style={styles.content}>
           {failureMessage && (
             <Notice

@@ -3,12 +3,10 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { RADIUS, SPACING } from '../../config/theme';
-import { useOpenDialog } from '../../context/DialogContext';
 import { MaxTextScaleContext } from '../../context/MaxTextScaleContext';
 import { isMissingEnergy } from '../../domain/events';
 import { listLogEntries } from '../../domain/logEntries';
-import Button from '../common/Button';
-import CorrectEventSheet from '../corrections/CorrectEventSheet';
+import AppText from '../common/AppText';
 import EarlierEventSheet from '../corrections/EarlierEventSheet';
 import EventClockTime from '../events/EventClockTime';
 import EventListHeader from '../events/EventListHeader';
@@ -23,19 +21,23 @@ import TimelineCard from './TimelineCard';
 const MAX_TEXT_SCALE = 1.3;
 
 const ReviewRow = memo(function ReviewRow({ entry, isReadOnly }) {
-  const openDialog = useOpenDialog();
-  const controls = !isReadOnly && isMissingEnergy(entry.event) && (
-    <>
-      <Button
-        label="Add joules"
-        variant="text"
-        isSmall
-        onPress={() => openDialog(<CorrectEventSheet entry={entry} />)}
-      />
+  const trailingText = (
+    <View>
+      {!isReadOnly && isMissingEnergy(entry.event) && (
+        <AppText variant="control" color="primary" maxScale={1}>
+          Add joules
+        </AppText>
+      )}
       <EventClockTime event={entry.event} />
-    </>
+    </View>
   );
-  return <EventRow entry={entry} controls={controls} isReadOnly={isReadOnly} />;
+  return (
+    <EventRow
+      entry={entry}
+      trailingText={trailingText}
+      isReadOnly={isReadOnly}
+    />
+  );
 });
 
 const LogReview = ({ record }) => {

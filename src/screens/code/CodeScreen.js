@@ -15,7 +15,7 @@ const ActiveCodeScreen = ({ record }) => {
       recoveryBanner={<RecoveryBanner record={record} isStale={isStale} />}
     />
   ) : (
-    <LiveScreen record={record} />
+    <LiveScreen codeId={record.code.id} />
   );
 };
 

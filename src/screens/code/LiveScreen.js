@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { memo, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
@@ -15,17 +15,14 @@ import ShockCard from '../../components/live/ShockCard';
 import { SPACING } from '../../config/theme';
 import { MaxTextScaleContext } from '../../context/MaxTextScaleContext';
 import { useServices } from '../../context/ServicesContext';
-import { findLastEventByType } from '../../domain/events';
-import { replayEvents } from '../../domain/replay';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 
-const LiveScreen = ({ record }) => {
+/** Only the layout. Each part selects its own data, so a tap renders just what changed. */
+const LiveScreen = ({ codeId }) => {
   const { colors } = useTheme();
   const { screenWakeLock } = useServices();
   const { isWide, sizes } = useWindowLayout();
-  const { code, events } = record;
   const { gap } = sizes;
-  const isRosc = replayEvents(events).phase === 'rosc';
 
   useFocusEffect(
     useCallback(() => {
@@ -37,13 +34,7 @@ const LiveScreen = ({ record }) => {
   return (
     <MaxTextScaleContext value={sizes.maxTextScale}>
       <View style={[styles.fill, { backgroundColor: colors.background }]}>
-        <LiveHeader
-          codeId={code.id}
-          startedAt={code.startedAt}
-          utcOffsetMin={code.utcOffsetMin}
-          isRosc={isRosc}
-          sizes={sizes}
-        />
+        <LiveHeader codeId={codeId} sizes={sizes} />
         <View
           style={[
             styles.body,
@@ -52,25 +43,17 @@ const LiveScreen = ({ record }) => {
           ]}
         >
           <View style={[isWide && styles.wideControls, { gap }]}>
-            <CprCard record={record} sizes={sizes} />
+            <CprCard sizes={sizes} />
             <Row gap={gap}>
-              <ShockCard
-                codeId={code.id}
-                shockCount={code.shockCount}
-                lastShockAt={code.lastShockAt}
-                sizes={sizes}
-              />
-              <EpiCard record={record} sizes={sizes} />
+              <ShockCard codeId={codeId} sizes={sizes} />
+              <EpiCard sizes={sizes} />
             </Row>
-            <RhythmRow
-              latestRhythm={findLastEventByType(events, 'rhythm')?.label}
-              sizes={sizes}
-            />
-            <ActionRow codeId={code.id} isRosc={isRosc} sizes={sizes} />
+            <RhythmRow sizes={sizes} />
+            <ActionRow codeId={codeId} sizes={sizes} />
           </View>
           <View style={[styles.fill, { gap }]}>
-            <EventFeed record={record} />
-            <LiveNotices record={record} sizes={sizes} />
+            <EventFeed codeId={codeId} />
+            <LiveNotices sizes={sizes} />
           </View>
         </View>
       </View>
@@ -85,4 +68,4 @@ const styles = StyleSheet.create({
   wideControls: { width: '54%', minWidth: 404 },
 });
 
-export default LiveScreen;
+export default memo(LiveScreen);

@@ -1,4 +1,4 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, freeze } from '@reduxjs/toolkit';
 
 import {
   activeCodeChanged,
@@ -46,7 +46,8 @@ const activeCodeSlice = createSlice({
         record,
       }))
       .addCase(activeCodeChanged, (state, { payload: record }) => {
-        state.record = record;
+        // A shallow freeze keeps Immer from visiting every event on every tap.
+        state.record = freeze(record);
       })
       .addCase(codeSaved, (state, { payload: record }) =>
         resetIfActive(state, record.code.id),

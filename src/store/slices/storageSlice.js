@@ -23,9 +23,7 @@ const storageSlice = createSlice({
     },
     writesConfirmed: state => {
       state.isWriteFailing = false;
-      if (state.unsavedIds.length > 0) {
-        state.unsavedIds = [];
-      }
+      state.unsavedIds = [];
     },
   },
 });

@@ -47,6 +47,9 @@ test('accepts quick presses on two controls that have no position', () => {
   const position = { x: 0, y: 0 };
 
   expect(
-    acceptAfterFirstPress({ ...position, controlId: 'shock' }, { ...position, controlId: 'rosc' }),
+    acceptAfterFirstPress(
+      { ...position, controlId: 'shock' },
+      { ...position, controlId: 'rosc' },
+    ),
   ).toBe(true);
 });
