@@ -1,8 +1,5 @@
-import { useEffect } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 
-import { removeAllExports } from '../../store/thunks/exportThunks';
-import { loadLogs } from '../../store/thunks/logThunks';
 import Alerts from '../alerts/Alerts';
 import Metronome from '../metronome/Metronome';
 import ErrorBoundary from './ErrorBoundary';
@@ -10,15 +7,7 @@ import LaunchView from './LaunchView';
 
 /** Shows `children` once launched, beside the parts that run on every screen. */
 const AppContent = ({ children }) => {
-  const dispatch = useDispatch();
   const isLaunchComplete = useSelector(state => state.storage.isLaunchComplete);
-
-  useEffect(() => {
-    if (isLaunchComplete) {
-      dispatch(loadLogs());
-      dispatch(removeAllExports());
-    }
-  }, [dispatch, isLaunchComplete]);
 
   if (!isLaunchComplete) {
     return <LaunchView />;
