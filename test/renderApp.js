@@ -74,6 +74,11 @@ export const pressButtons = async (...names) => {
 
 export const openTab = name => pressElement(screen.getByTestId(`tab-${name}`));
 
+export const openFirstLog = async () => {
+  await openTab('logs');
+  await pressElement(screen.getAllByTestId('log-row')[0]);
+};
+
 export const typeText = (text, testId = 'dialog-input') =>
   fireEvent.changeText(screen.getByTestId(testId), text);
 
@@ -100,8 +105,7 @@ export const renderLogDetail = async (
 ) => {
   jest.setSystemTime(getTimeMs(offset));
   const services = await renderApp({ records: [record], ...options });
-  await openTab('logs');
-  await pressElement(screen.getAllByTestId('log-row')[0]);
+  await openFirstLog();
   return services;
 };
 
