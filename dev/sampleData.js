@@ -10,7 +10,7 @@ import {
 } from '../src/domain/commands/lifecycleCommands';
 import { logEvent } from '../src/domain/commands/liveCommands';
 import { DEFAULT_SETTINGS } from '../src/domain/settings';
-import { serializeRecord } from '../src/store/storageKeys';
+import { serializeRecord } from '../src/store/serializeRecord';
 import { getUtcOffsetMin } from '../src/utils/time';
 
 const LABELS = [
@@ -66,7 +66,7 @@ export const createSampleRecord = ({
   const pickItem = items => items[getRandomInteger(0, items.length - 1)];
   const context = {
     nowMs: startMs,
-    utcOffsetMin: getUtcOffsetMin(startMs),
+    getUtcOffsetMin,
     settings: DEFAULT_SETTINGS,
     createId: createUuid,
   };

@@ -5,7 +5,7 @@ import {
 } from '../src/domain/commands/lifecycleCommands';
 import { logEvent } from '../src/domain/commands/liveCommands';
 import { DEFAULT_SETTINGS } from '../src/domain/settings';
-import { serializeRecord } from '../src/store/storageKeys';
+import { serializeRecord } from '../src/store/serializeRecord';
 
 export const START_MS = Date.parse('2027-01-08T14:02:00.000Z');
 
@@ -34,10 +34,15 @@ const createId = () => {
 
 const buildContext = (
   offset,
-  { startMs = START_MS, utcOffsetMin = 0, settings } = {},
+  {
+    startMs = START_MS,
+    utcOffsetMin = 0,
+    getUtcOffsetMin = () => utcOffsetMin,
+    settings,
+  } = {},
 ) => ({
   nowMs: startMs + toOffsetMs(offset),
-  utcOffsetMin,
+  getUtcOffsetMin,
   settings: { ...DEFAULT_SETTINGS, ...settings },
   createId,
 });

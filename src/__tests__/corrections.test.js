@@ -108,6 +108,14 @@ describe('on the live screen', () => {
     expect(getText('epi-count')).toBe('0');
   });
 
+  test('a late entry can be undone from a notice', async () => {
+    await renderLiveCode({ offset: '02:00' });
+
+    await pressButtons('Earlier', 'Epinephrine', '−1 min', 'Save', 'Undo');
+
+    expect(getText('epi-count')).toBe('0');
+  });
+
   test('a missed pause is added with its resume', async () => {
     await renderLiveCode({ steps: [[0, 'cpr_start']], offset: '01:40' });
     await pressButtons('Earlier', 'CPR paused');

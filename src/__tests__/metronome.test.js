@@ -77,6 +77,14 @@ test.each(['Re-arrest', 'Undo 10'])(
   },
 );
 
+test('stops when the code becomes stale', async () => {
+  const { audio } = await startMetronome({ offset: '119:58' });
+
+  await advanceTime(2000);
+
+  expect(audio.playerProps).toBeNull();
+});
+
 test('writes the track again after the cache was cleared', async () => {
   const { audio, files } = await renderLiveCode();
   files.contents.clear();

@@ -4,7 +4,7 @@ import { getDurationMs, toIsoString } from '../utils/time';
 
 /** Applies `changes` and keeps the earlier values in `revisions`. */
 export const reviseCode = (code, changes, nowMs) => {
-  const { startedAt, endedAt, outcome, label } = code;
+  const { startedAt, utcOffsetMin, endedAt, outcome, label } = code;
   const editedAt = toIsoString(nowMs);
   return {
     ...code,
@@ -12,7 +12,14 @@ export const reviseCode = (code, changes, nowMs) => {
     editedAt,
     revisions: [
       ...code.revisions,
-      { replacedAt: editedAt, startedAt, endedAt, outcome, label },
+      {
+        replacedAt: editedAt,
+        startedAt,
+        utcOffsetMin,
+        endedAt,
+        outcome,
+        label,
+      },
     ],
   };
 };
@@ -40,7 +47,7 @@ export const listCodeFlags = (code, clock24h) => {
   if (originalStartedAt !== code.startedAt) {
     const time = formatClockTime(
       originalStartedAt,
-      code.utcOffsetMin,
+      code.revisions[0].utcOffsetMin,
       clock24h,
     );
     flags.push(`start time corrected, was ${time}`);

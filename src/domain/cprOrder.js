@@ -1,5 +1,5 @@
 import { DEFAULT_EVENT_LABELS } from '../constants/eventTypes';
-import { formatClockTime } from '../utils/formatTime';
+import { formatEventClockTime } from './events';
 import { isTransitionEvent, PHASE_BY_EVENT_TYPE } from './replay';
 import { ValidationError } from './ValidationError';
 
@@ -46,7 +46,7 @@ export const checkCprOrder = (events, clock24h) => {
     return;
   }
   const { event, phase } = violation;
-  const time = formatClockTime(event.at, event.utcOffsetMin, clock24h);
+  const time = formatEventClockTime(event, clock24h);
   const description =
     event.type === 'rearrest'
       ? 'without a ROSC before it'
@@ -56,20 +56,31 @@ export const checkCprOrder = (events, clock24h) => {
   );
 };
 
+export const findNextTransition = (events, at) =>
+  listTransitions(events).find(event => event.at > at) ?? null;
+
 /**
- * Returns the event that must be voided together with `event` to keep the CPR
- * order possible, such as the resume after a pause, or null.
+ * Returns what else must change to keep the CPR order possible without `event`:
+ * `{ event, nextType }`, where a null `nextType` voids it. Returns null if nothing.
  */
-export const findDependentEvent = (events, event) => {
+export const findDependentChange = (events, event) => {
   const transitions = listTransitions(events);
-  const nextEvent =
-    transitions[transitions.findIndex(({ id }) => id === event.id) + 1];
+  const index = transitions.findIndex(({ id }) => id === event.id);
+  const nextEvent = transitions[index + 1];
   const isDependent =
-    nextEvent !== undefined &&
-    nextEvent.type === CLOSING_EVENT_TYPES[event.type] &&
+    index !== -1 &&
+    nextEvent?.type === CLOSING_EVENT_TYPES[event.type] &&
     findOrderViolation(transitions.filter(({ id }) => id !== event.id)) !==
       null;
-  return isDependent ? nextEvent : null;
+  if (!isDependent) {
+    return null;
+  }
+  // A re-arrest also started CPR, which remains true without its ROSC.
+  const wasCprRunning =
+    PHASE_BY_EVENT_TYPE[transitions[index - 1]?.type] === 'running';
+  const nextType =
+    nextEvent.type === 'rearrest' && !wasCprRunning ? 'cpr_start' : null;
+  return { event: nextEvent, nextType };
 };
 
 /** Labels the first `cpr_start` as the start and each later one as a resume. */

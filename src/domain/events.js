@@ -1,4 +1,5 @@
 import { DEFAULT_EVENT_LABELS } from '../constants/eventTypes';
+import { formatClockTime } from '../utils/formatTime';
 import { toIsoString } from '../utils/time';
 
 /** Creates an event of `code`. A `draft` without `atMs` happens now. */
@@ -15,7 +16,7 @@ export const createEvent = (code, draft, context) => {
     editedAt: null,
     voided: false,
     createdAt: toIsoString(context.nowMs),
-    utcOffsetMin: draft.utcOffsetMin ?? context.utcOffsetMin,
+    utcOffsetMin: draft.utcOffsetMin ?? context.getUtcOffsetMin(atMs),
     restartsCycle:
       draft.restartsCycle ||
       draft.type === 'cpr_restart' ||
@@ -39,6 +40,16 @@ export const reviseEvent = (event, changes, nowMs) => {
     ],
   };
 };
+
+/** Returns the changes that turn a CPR start into a re-arrest, or the reverse. */
+export const getTypeChanges = type => ({
+  type,
+  label: DEFAULT_EVENT_LABELS[type],
+  restartsCycle: type === 'rearrest',
+});
+
+export const formatEventClockTime = (event, clock24h) =>
+  formatClockTime(event.at, event.utcOffsetMin, clock24h);
 
 export const getEventTime = ({ at, utcOffsetMin }) => ({
   atMs: Date.parse(at),
@@ -95,13 +106,25 @@ export const insertEventByTime = (events, event, nowMs) => {
 export const replaceEvent = (events, replacement) =>
   events.map(event => (event.id === replacement.id ? replacement : event));
 
-/** Replaces an event whose time changed, and moves it to its new index. */
-export const moveEvent = (events, replacement, nowMs) =>
-  insertEventByTime(
-    events.filter(event => event.id !== replacement.id),
-    replacement,
+/** Returns the events of a record after `event` is revised to `time`, with `changes`. */
+export const moveEventToTime = (
+  { code, events },
+  event,
+  changes,
+  time,
+  { nowMs },
+) => {
+  const timeChanges = {
+    at: toIsoString(time.atMs),
+    offsetMs: time.atMs - Date.parse(code.startedAt),
+    utcOffsetMin: time.utcOffsetMin,
+  };
+  return insertEventByTime(
+    events.filter(({ id }) => id !== event.id),
+    reviseEvent(event, { ...changes, ...timeChanges }, nowMs),
     nowMs,
   );
+};
 
 export const voidEvent = (events, event) =>
   replaceEvent(events, { ...event, voided: true });

@@ -1,6 +1,5 @@
 import { formatOptional, formatPercent, joinParts } from '../utils/formatText';
 import { formatDuration, formatSeconds } from '../utils/formatTime';
-import { getLogEndMs } from './code';
 import { groupEventsByName } from './eventGroups';
 import { computeMetrics } from './metrics';
 
@@ -68,7 +67,7 @@ const listSeries = (metrics, events) => [
  * and the exports: single `figures`, and `series` that list several values.
  */
 export const formatKeyTimes = record => {
-  const metrics = computeMetrics(record, getLogEndMs(record.code));
+  const metrics = computeMetrics(record);
   return {
     figures: listFigures(metrics),
     series: listSeries(metrics, record.events),

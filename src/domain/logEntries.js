@@ -1,10 +1,7 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
-import {
-  formatClockTime,
-  formatDate,
-  formatShortClockTime,
-} from '../utils/formatTime';
+import { formatDate, formatShortClockTime } from '../utils/formatTime';
+import { formatEventClockTime } from './events';
 import { replayEvents } from './replay';
 
 /**
@@ -33,9 +30,6 @@ export const listLogEntries = weakMapMemoize(events => {
   }
   return entries;
 });
-
-export const hasClockChanged = events =>
-  listLogEntries(events).some(entry => entry.isClockChanged);
 
 /** Formats `time` in the offset of `event`, with its date if the code started on another. */
 const formatEntryTime = (time, event, clock24h) => {
@@ -68,7 +62,7 @@ export const listEntryFlags = (entry, clock24h) => {
     flags.push(`entered later, ${time}`);
   }
   if (isTimeCorrected) {
-    const time = formatClockTime(original.at, original.utcOffsetMin, clock24h);
+    const time = formatEventClockTime(original, clock24h);
     flags.push(`time corrected, was ${time}`);
   }
   if (isTextEdited) {

@@ -1,7 +1,8 @@
-import { LONG_PAUSE_MS } from '../constants/limits';
 import { getDurationMs } from '../utils/time';
+import { hasClockChanged } from './clockChange';
+import { getLogEndMs } from './code';
 import { filterEventsByType } from './events';
-import { replayEvents } from './replay';
+import { isLongPause, replayEvents } from './replay';
 
 const getOpenPhaseMs = (state, phase, endMs) =>
   state.phase === phase ? getDurationMs(state.phaseStartMs, endMs) : 0;
@@ -31,35 +32,35 @@ const listEpiIntervals = events => {
 };
 
 /**
- * Returns the metrics of a record up to `endMs`. Times are offsets from the
- * start. A value that cannot be computed is null.
+ * Returns the metrics of a record. Times are offsets from the start.
+ * A value that cannot be computed is null.
  */
-export const computeMetrics = ({ code, events }, endMs) => {
+export const computeMetrics = ({ code, events }) => {
+  const endMs = getLogEndMs(code);
   const state = replayEvents(events);
   const startMs = Date.parse(code.startedAt);
   const isCprRunning = state.phase === 'running';
   const hasCpr = isCprRunning || state.cprSegments.length > 0;
   const firstCprStartMs = state.cprSegments[0]?.startMs ?? state.phaseStartMs;
   const pauseDurations = state.pauses.map(pause => pause.durationMs);
+  const isCprTimeKnown = hasCpr && !hasClockChanged(events);
+  const lastCprEndMs = isCprRunning ? endMs : state.cprSegments.at(-1)?.endMs;
   const rhythms = filterEventsByType(events, 'rhythm');
 
   return {
-    durationMs: getDurationMs(startMs, endMs),
     firstCprMs: hasCpr ? getDurationMs(startMs, firstCprStartMs) : null,
     firstShockMs: listOffsets(events, 'shock')[0] ?? null,
     firstEpiMs: listOffsets(events, 'epi')[0] ?? null,
     firstRhythm: rhythms[0]?.label ?? null,
     latestRhythm: rhythms.at(-1)?.label ?? null,
-    cprMs: hasCpr ? getCprMs(state, endMs) : null,
-    cprFractionPercent: getCprFractionPercent(events, endMs),
-    lastCprStopMs:
-      hasCpr && !isCprRunning
-        ? getDurationMs(startMs, state.cprSegments.at(-1).endMs)
-        : null,
-    pauseCount: hasCpr ? pauseDurations.length : null,
-    longPauseCount: hasCpr
-      ? pauseDurations.filter(durationMs => durationMs > LONG_PAUSE_MS).length
+    cprMs: isCprTimeKnown ? getCprMs(state, endMs) : null,
+    cprFractionPercent: isCprTimeKnown
+      ? getCprFractionPercent(events, lastCprEndMs)
       : null,
+    lastCprStopMs:
+      hasCpr && !isCprRunning ? getDurationMs(startMs, lastCprEndMs) : null,
+    pauseCount: hasCpr ? pauseDurations.length : null,
+    longPauseCount: hasCpr ? state.pauses.filter(isLongPause).length : null,
     longestPauseMs:
       pauseDurations.length > 0 ? Math.max(...pauseDurations) : null,
     epiIntervalsMs: listEpiIntervals(events),

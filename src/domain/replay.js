@@ -1,5 +1,6 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
+import { LONG_PAUSE_MS } from '../constants/limits';
 import { getDurationMs } from '../utils/time';
 import { isUserEvent } from './events';
 
@@ -13,6 +14,8 @@ export const PHASE_BY_EVENT_TYPE = {
 };
 
 export const isTransitionEvent = event => event.type in PHASE_BY_EVENT_TYPE;
+
+export const isLongPause = pause => pause.durationMs > LONG_PAUSE_MS;
 
 export const createReplayState = () => ({
   phase: 'waiting',
@@ -35,7 +38,7 @@ export const createReplayState = () => ({
   lastShockAt: null,
   lastEpiAt: null,
   lastEventAt: null,
-  // The greatest `at` of any user event, voided ones included.
+  // The greatest `at` of any user event.
   lastActivityAt: '',
 });
 
@@ -99,11 +102,11 @@ const countEvent = (state, event) => {
 
 /** Mutates `state` to include `event`. */
 export const replayEvent = (state, event) => {
-  if (isUserEvent(event) && event.at > state.lastActivityAt) {
-    state.lastActivityAt = event.at;
-  }
   if (event.voided) {
     return;
+  }
+  if (isUserEvent(event) && event.at > state.lastActivityAt) {
+    state.lastActivityAt = event.at;
   }
   state.lastEventAt = event.at;
   countEvent(state, event);

@@ -57,6 +57,7 @@ const codeSchema = v.looseObject({
     v.looseObject({
       replacedAt: timeSchema,
       startedAt: timeSchema,
+      utcOffsetMin: v.number(),
       endedAt: v.nullable(timeSchema),
       outcome: outcomeSchema,
       label: v.string(),

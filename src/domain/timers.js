@@ -1,6 +1,6 @@
 import { LONG_PAUSE_MS, MAX_EVENT_COUNT } from '../constants/limits';
 import { SECOND_MS } from '../constants/time';
-import { getDurationMs } from '../utils/time';
+import { getDurationMs, truncateToSecond } from '../utils/time';
 import { getCurrentCprIntervalSec, listCycleTimes } from './cycleSchedule';
 import { replayEvents } from './replay';
 import { isCodeStale } from './staleCode';
@@ -11,17 +11,11 @@ const CYCLE_ALARM_MS = 10_000;
 // Timer values are whole seconds, so they are equal between two clock ticks
 // within one second and cause no render.
 const getElapsedWholeMs = (startMs, nowMs) =>
-  Math.floor(getDurationMs(startMs, nowMs) / SECOND_MS) * SECOND_MS;
+  truncateToSecond(getDurationMs(startMs, nowMs));
 
 /** Returns the time since the ISO time `at`, or null when `at` is null. */
 export const getTimeSinceMs = (at, nowMs) =>
   at === null ? null : getElapsedWholeMs(Date.parse(at), nowMs);
-
-/** True when the record holds a time after `nowMs`: the clock has moved backward. */
-export const isClockBehindRecord = ({ code, events }, nowMs) =>
-  [code.startedAt, code.updatedAt, replayEvents(events).lastEventAt].some(
-    at => Date.parse(at) > nowMs,
-  );
 
 export const hasDueCycle = ({ code, events }, nowMs) =>
   events.length < MAX_EVENT_COUNT &&

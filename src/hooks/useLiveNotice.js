@@ -1,12 +1,15 @@
 import { useSelector } from 'react-redux';
 
+import { hasClockChanged, isClockBehindRecord } from '../domain/clockChange';
+import { undoEvent } from '../domain/commands/liveCommands';
 import { findLimitMessage } from '../domain/eventLimit';
-import { hasClockChanged } from '../domain/logEntries';
 import { findSuggestedTransition } from '../domain/suggestions';
-import { isClockBehindRecord } from '../domain/timers';
 import { findLastEnteredEvent, getUndoRemainingSec } from '../domain/undo';
+import { runCommand } from '../store/thunks/codeThunks';
+import { formatDuration } from '../utils/formatTime';
 import { useClockValue } from './useClockValue';
 import { useLogEvent } from './useLogEvent';
+import { useRunAction } from './useRunAction';
 import { useSoundNotice } from './useSoundNotice';
 import { useWindowLayout } from './useWindowLayout';
 
@@ -46,6 +49,7 @@ const selectShowsNoAlertsNotice = ({ device }) =>
 /** Returns the most urgent notice of the live screen that is not dismissed, or null. */
 export const useLiveNotice = record => {
   const { code, events } = record;
+  const runAction = useRunAction();
   const logDraft = useLogEvent();
   const dismissedIds = useSelector(
     state => state.activeCode.dismissedNoticeIds,
@@ -57,13 +61,13 @@ export const useLiveNotice = record => {
   );
   const { isCompact } = useWindowLayout();
   const lastEnteredEvent = findLastEnteredEvent(record);
-  // A short feed has room for Undo or a notice, and Undo is the more urgent.
-  const isUndoPreferred = useClockValue(
+  const canUndo = useClockValue(
     nowMs =>
-      isCompact &&
       lastEnteredEvent !== null &&
       getUndoRemainingSec(lastEnteredEvent, nowMs) > 0,
   );
+  // A short feed has room for Undo or a notice, and Undo is the more urgent.
+  const isUndoPreferred = isCompact && canUndo;
   const limitMessage = findLimitMessage(events);
   const suggestion = findSuggestedTransition(events);
 
@@ -74,6 +78,19 @@ export const useLiveNotice = record => {
       message: `${limitMessage} End it and start another.`,
     },
     soundNotice,
+    // The row of a late entry, and its Undo, can be far down the feed.
+    canUndo &&
+      lastEnteredEvent.isBackdated && {
+        id: `added-${lastEnteredEvent.id}`,
+        variant: 'info',
+        icon: 'history',
+        message: `Added at ${formatDuration(lastEnteredEvent.offsetMs)}.`,
+        actionLabel: 'Undo',
+        onAction: () =>
+          runAction(
+            runCommand(code.id, undoEvent, { eventId: lastEnteredEvent.id }),
+          ),
+      },
     suggestion && {
       ...SUGGESTIONS[suggestion.type],
       id: suggestion.event.id,

@@ -5,6 +5,7 @@ import { resolveRecordTime } from '../domain/input/recordTime';
 import { catchValidationError } from '../domain/ValidationError';
 import { selectClock24h } from '../store/selectors';
 import { formatClockTime } from '../utils/formatTime';
+import { getUtcOffsetMin } from '../utils/time';
 import { useTextField } from './useTextField';
 
 /**
@@ -34,6 +35,7 @@ export const useTimeField = (record, initialTime, options = {}) => {
       isStart,
       nowMs,
       clock24h,
+      getUtcOffsetMin,
     });
   };
 

@@ -13,7 +13,7 @@ export const createAppStore = services => {
   const writeQueue = createWriteQueue(services.keyValueStorage, {
     onFailure: () => store.dispatch(writeFailed()),
     onDrain: () => {
-      // Every dispatch runs every selector, so the usual case has none.
+      // A dispatch runs every selector, so it is skipped when no state would change.
       const { isWriteFailing, unsavedIds } = store.getState().storage;
       if (isWriteFailing || unsavedIds.length > 0) {
         store.dispatch(writesConfirmed());

@@ -1,7 +1,7 @@
 export const REPEAT_WINDOW_MS = 1000;
 
-const DOUBLE_TAP_MS = 300;
-const DOUBLE_TAP_DISTANCE = 12;
+const DOUBLE_TAP_MS = 500;
+const DOUBLE_TAP_DISTANCE = 24;
 
 const isRepeat = (previous, press) => {
   const elapsedMs = press.timeMs - previous.timeMs;

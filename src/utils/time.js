@@ -1,3 +1,5 @@
+import { SECOND_MS } from '../constants/time';
+
 export const toIsoString = timeMs => new Date(timeMs).toISOString();
 
 /** Returns the UTC offset of the device's time zone at `timeMs`, east positive. */
@@ -7,3 +9,6 @@ export const getUtcOffsetMin = timeMs =>
 
 /** Returns the duration, clamped at 0 because the device clock can move backward. */
 export const getDurationMs = (startMs, endMs) => Math.max(0, endMs - startMs);
+
+export const truncateToSecond = timeMs =>
+  Math.floor(timeMs / SECOND_MS) * SECOND_MS;

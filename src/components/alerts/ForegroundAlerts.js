@@ -10,18 +10,19 @@ import { useClockValue } from '../../hooks/useClockValue';
 import { selectSettings } from '../../store/selectors';
 import { reconcileAlerts } from '../../store/thunks/alertThunks';
 import { runCommand } from '../../store/thunks/codeThunks';
+import { joinParts } from '../../utils/formatText';
 
 /** Logs due cycles, and vibrates and announces once for each alarm. Renders nothing. */
 const ForegroundAlerts = ({ record, isForeground }) => {
   const dispatch = useDispatch();
   const { hapticFeedback } = useServices();
   const { epiIntervalSec, vibrate } = useSelector(selectSettings);
-  const raisedAlarmKeysRef = useRef(new Set());
-  const { isCycleDue, cprAlarmAtMs, epiAlarmAtMs, imminentAlertKey } =
+  const previousAlarmsRef = useRef({});
+  const { isCycleDue, cprAlarmAtMs, isEpiDue, imminentAlertKey } =
     useClockValue(nowMs => ({
       isCycleDue: hasDueCycle(record, nowMs),
       cprAlarmAtMs: getCprTimer(record, nowMs).alarmAtMs,
-      epiAlarmAtMs: getEpiTimer(record, epiIntervalSec, nowMs).alarmAtMs,
+      isEpiDue: getEpiTimer(record, epiIntervalSec, nowMs).alarmAtMs !== null,
       imminentAlertKey: getImminentAlertKey(record, epiIntervalSec, nowMs),
     }));
 
@@ -39,31 +40,29 @@ const ForegroundAlerts = ({ record, isForeground }) => {
   }, [dispatch, isForeground, imminentAlertKey]);
 
   useEffect(() => {
-    const raisedAlarmKeys = raisedAlarmKeysRef.current;
-    const newAlarms = [
-      {
-        atMs: cprAlarmAtMs,
-        key: `cpr-${cprAlarmAtMs}`,
-        message: 'CPR cycle complete.',
-      },
-      {
-        atMs: epiAlarmAtMs,
-        key: `epi-${epiAlarmAtMs}`,
-        message: 'Epinephrine due.',
-      },
-    ].filter(({ atMs, key }) => atMs !== null && !raisedAlarmKeys.has(key));
-    if (!isForeground || newAlarms.length === 0) {
+    if (!isForeground) {
       return;
     }
-    newAlarms.forEach(({ key }) => raisedAlarmKeys.add(key));
-    AccessibilityInfo.announceForAccessibility(
-      newAlarms.map(({ message }) => message).join(' '),
+    const previous = previousAlarmsRef.current;
+    previousAlarmsRef.current = { cprAlarmAtMs, isEpiDue };
+    const isNewCprAlarm =
+      cprAlarmAtMs !== null && cprAlarmAtMs !== previous.cprAlarmAtMs;
+    const message = joinParts(
+      [
+        isNewCprAlarm && 'CPR cycle complete.',
+        isEpiDue && !previous.isEpiDue && 'Epinephrine due.',
+      ],
+      ' ',
     );
+    if (message === '') {
+      return;
+    }
+    AccessibilityInfo.announceForAccessibility(message);
     // One pattern for simultaneous alarms: iOS drops a call made during another.
     if (vibrate) {
       hapticFeedback.vibrateAlert();
     }
-  }, [cprAlarmAtMs, epiAlarmAtMs, hapticFeedback, isForeground, vibrate]);
+  }, [cprAlarmAtMs, isEpiDue, hapticFeedback, isForeground, vibrate]);
 
   return null;
 };

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import {
   correctEndTime,
   correctStartTime,
@@ -35,7 +37,8 @@ const BOUNDARIES = {
 const CodeTimeSheet = ({ codeId, boundary }) => {
   const { title, subtitle, command, getTime } = BOUNDARIES[boundary];
   const record = useRecord(codeId);
-  const field = useTimeField(record, getTime(record), {
+  const [initialTime] = useState(() => getTime(record));
+  const field = useTimeField(record, initialTime, {
     isStart: boundary === 'start',
   });
   const { submitAction } = useSheetSubmit(field.setError);

@@ -5,20 +5,26 @@ import {
   correctEvent,
   removeEvent,
 } from '../../domain/commands/eventCorrections';
-import { findDependentEvent } from '../../domain/cprOrder';
-import { getEventTime } from '../../domain/events';
+import { findDependentChange } from '../../domain/cprOrder';
+import { formatEventClockTime, getEventTime } from '../../domain/events';
 import { useRecord } from '../../hooks/useRecord';
 import { selectClock24h } from '../../store/selectors';
 import { runCommand } from '../../store/thunks/codeThunks';
-import { formatClockTime, formatDuration } from '../../utils/formatTime';
+import { formatDuration } from '../../utils/formatTime';
 import ConfirmSheet from '../dialogs/ConfirmSheet';
 import EventFormSheet from './EventFormSheet';
 
+const formatEventName = ({ label, offsetMs }) =>
+  `“${label}” at ${formatDuration(offsetMs)}`;
+
 const describeRemoval = (events, event) => {
-  const names = [event, findDependentEvent(events, event)]
-    .filter(Boolean)
-    .map(({ label, offsetMs }) => `“${label}” at ${formatDuration(offsetMs)}`);
-  return `${names.join(' and ')} will be left out of the log, its counts and its exports.`;
+  const removal = `${formatEventName(event)} will be left out of the log, its counts and its exports.`;
+  const change = findDependentChange(events, event);
+  if (change === null) {
+    return removal;
+  }
+  const effect = change.nextType ? 'will become a CPR start' : 'goes with it';
+  return `${removal} ${formatEventName(change.event)} ${effect}.`;
 };
 
 const CorrectEventSheet = ({ entry: { event, isAfterCode } }) => {
@@ -40,7 +46,7 @@ const CorrectEventSheet = ({ entry: { event, isAfterCode } }) => {
   return (
     <EventFormSheet
       title={event.label}
-      subtitle={`Logged at ${formatClockTime(event.at, event.utcOffsetMin, clock24h)}`}
+      subtitle={`Logged at ${formatEventClockTime(event, clock24h)}`}
       codeId={codeId}
       draft={event}
       initialTime={getEventTime(event)}

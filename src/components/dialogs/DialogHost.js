@@ -17,8 +17,20 @@ const DialogHost = ({ children }) => {
     // A slow save must not close a dialog that was opened in the meantime.
     const closeDialog = () =>
       setDialog(current => (current?.key === key ? null : current));
-    Keyboard.dismiss();
-    setDialog({ key, element, closeDialog, hasBackdrop: true, ...options });
+    const nextDialog = {
+      key,
+      element,
+      closeDialog,
+      hasBackdrop: true,
+      ...options,
+    };
+    if (nextDialog.hasBackdrop) {
+      Keyboard.dismiss();
+      setDialog(nextDialog);
+    } else {
+      // A prompt that follows a slow save must not replace a sheet opened since.
+      setDialog(current => (current?.hasBackdrop ? current : nextDialog));
+    }
   }, []);
 
   return (

@@ -1,7 +1,8 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
 
-import { useCurrentDialog, useOpenDialog } from '../../context/DialogContext';
+import { useCurrentDialog } from '../../context/DialogContext';
 import { addShockEnergy } from '../../domain/commands/liveCommands';
 import { filterEventsByType } from '../../domain/events';
 import {
@@ -15,6 +16,7 @@ import { useClockValue } from '../../hooks/useClockValue';
 import { useRecord } from '../../hooks/useRecord';
 import { useSheetSubmit } from '../../hooks/useSheetSubmit';
 import { useTextField } from '../../hooks/useTextField';
+import { joulesTyped } from '../../store/slices/activeCodeSlice';
 import { runCommand } from '../../store/thunks/codeThunks';
 import { formatDuration } from '../../utils/formatTime';
 import Button from '../common/Button';
@@ -33,8 +35,20 @@ const JoulesSheet = ({ event }) => {
   const { submitAction, error } = useSheetSubmit();
   const { events } = useRecord(event.codeId);
   const [lastEnergy] = useState(() => findLastEnergy(events));
-  const field = useTextField(stripJoulesUnit(lastEnergy), parseJoules);
+  const dispatch = useDispatch();
+  const typedText = useSelector(
+    state => state.activeCode.joulesTextByEventId[event.id],
+  );
+  const field = useTextField(
+    typedText ?? stripJoulesUnit(lastEnergy),
+    parseJoules,
+  );
   const undoSec = useClockValue(nowMs => getUndoRemainingSec(event, nowMs));
+
+  const changeText = text => {
+    field.changeText(text);
+    dispatch(joulesTyped({ eventId: event.id, text }));
+  };
 
   const saveEnergy = joulesText =>
     submitAction(
@@ -65,7 +79,6 @@ const JoulesSheet = ({ event }) => {
       }
       // At a larger size the sheet would cover live controls.
       maxTextScale={1}
-      hasUnsavedInput={field.isDirty}
       error={error}
     >
       <ChipGroup
@@ -76,7 +89,7 @@ const JoulesSheet = ({ event }) => {
       />
       <TextField
         testID="dialog-input"
-        field={field}
+        field={{ ...field, changeText }}
         label="Joules"
         isLabelHidden
         variant="value"
@@ -100,19 +113,8 @@ const JoulesSheet = ({ event }) => {
   );
 };
 
-/** The prompt has no backdrop, so CPR can be resumed while it is open. */
-export const useOpenJoulesSheet = () => {
-  const openDialog = useOpenDialog();
-  return useCallback(
-    event =>
-      openDialog(<JoulesSheet event={event} />, {
-        hasBackdrop: false,
-        eventId: event.id,
-      }),
-    [openDialog],
-  );
-};
-
 const styles = StyleSheet.create({
   button: { width: 88 },
 });
+
+export default JoulesSheet;

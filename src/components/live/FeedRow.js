@@ -10,8 +10,8 @@ import { selectLastEnteredEventId } from '../../store/selectors';
 import Button from '../common/Button';
 import EventClockTime from '../events/EventClockTime';
 import EventRow from '../events/EventRow';
-import { useOpenJoulesSheet } from '../events/JoulesSheet';
 import UndoButton from '../events/UndoButton';
+import { useOpenJoulesSheet } from '../events/useOpenJoulesSheet';
 
 /**
  * Returns the controls that a row shows now. Its open joules prompt takes them

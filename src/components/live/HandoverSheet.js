@@ -3,9 +3,8 @@ import { useSelector } from 'react-redux';
 
 import { EVENT_APPEARANCE } from '../../config/eventAppearance';
 import { SPACING } from '../../config/theme';
-import { SECOND_MS } from '../../constants/time';
 import { listHandoverRows } from '../../domain/handover';
-import { computeMetrics } from '../../domain/metrics';
+import { computeMetrics, getCprFractionPercent } from '../../domain/metrics';
 import { getTimeSinceMs } from '../../domain/timers';
 import { useClockValue } from '../../hooks/useClockValue';
 import { useRecord } from '../../hooks/useRecord';
@@ -26,8 +25,10 @@ const TimeAgo = ({ at }) => {
 };
 
 const HandoverStats = ({ record }) => {
-  const nowSec = useClockValue(nowMs => Math.ceil(nowMs / SECOND_MS));
-  const metrics = computeMetrics(record, nowSec * SECOND_MS);
+  const fractionPercent = useClockValue(nowMs =>
+    getCprFractionPercent(record.events, nowMs),
+  );
+  const metrics = computeMetrics(record);
   return (
     <StatGrid
       stats={[
@@ -35,7 +36,7 @@ const HandoverStats = ({ record }) => {
         { label: 'Latest rhythm', value: formatOptional(metrics.latestRhythm) },
         {
           label: 'CPR fraction',
-          value: formatOptional(metrics.cprFractionPercent, formatPercent),
+          value: formatOptional(fractionPercent, formatPercent),
         },
       ]}
     />

@@ -8,7 +8,7 @@ import { findLastEnteredEvent } from '../../domain/undo';
 import { useRunAction } from '../../hooks/useRunAction';
 import { selectActiveCode, selectSettings } from '../../store/selectors';
 import { runCommand } from '../../store/thunks/codeThunks';
-import { useOpenJoulesSheet } from '../events/JoulesSheet';
+import { useOpenJoulesSheet } from '../events/useOpenJoulesSheet';
 import TreatmentButton from './TreatmentButton';
 import TreatmentCard from './TreatmentCard';
 

@@ -3,6 +3,7 @@ import {
   buildFullRecord,
   buildRecord,
   findEventId,
+  getTimeMs,
   listOffsetsSec,
 } from '../../../test/builders';
 import { logDueCycles, logEvent, undoEvent } from '../commands/liveCommands';
@@ -129,4 +130,20 @@ test('logs no cycle beyond the event limit', () => {
   });
 
   expect(listCycles(syncAt(record, 600))).toEqual([120]);
+});
+
+test('gives each missed cycle the UTC offset of its own time', () => {
+  const getUtcOffsetMin = timeMs => (timeMs < getTimeMs(300) ? -240 : -300);
+
+  const { events } = buildRecord(
+    [
+      [0, 'cpr_start'],
+      [400, logDueCycles],
+    ],
+    { getUtcOffsetMin },
+  );
+
+  expect(events.map(event => event.utcOffsetMin)).toEqual([
+    -240, -240, -240, -300,
+  ]);
 });

@@ -12,6 +12,7 @@ import {
   PROPERTY_TIMEOUT_MS,
 } from '../../../test/propertyOptions';
 import { addEarlierEvent } from '../commands/eventCorrections';
+import { endCode } from '../commands/lifecycleCommands';
 import { logDueCycles } from '../commands/liveCommands';
 import { computeMetrics } from '../metrics';
 import { getCprTimer, getEpiTimer } from '../timers';
@@ -57,7 +58,9 @@ const getObservableState = record => {
     counters: { cprCycles, shockCount, epiCount, lastShockAt, lastEpiAt },
     cprTimer: getCprTimer(record, getTimeMs(END_SEC)),
     epiTimer: getEpiTimer(record, 240, getTimeMs(END_SEC)),
-    metrics: computeMetrics(record, getTimeMs(END_SEC)),
+    metrics: computeMetrics(
+      applyCommandAt(record, END_SEC, endCode, { outcome: 'other' }),
+    ),
   };
 };
 

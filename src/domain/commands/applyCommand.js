@@ -6,7 +6,7 @@ import { deriveCode } from '../deriveCode';
  * Returns `record` (`{ code, events }`) after `command`, or `record` itself if
  * nothing changed. A command is `(record, params, context) => record` and throws
  * a ValidationError to refuse. `context` is
- * `{ nowMs, utcOffsetMin, settings, createId }`.
+ * `{ nowMs, getUtcOffsetMin, settings, createId }`.
  */
 export const applyCommand = (record, command, params, context) => {
   const commandResult = command(syncCycles(record, context), params, context);

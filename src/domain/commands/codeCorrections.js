@@ -1,13 +1,14 @@
 import { OUTCOME_LABELS } from '../../constants/outcomes';
-import { formatClockTime } from '../../utils/formatTime';
-import { toIsoString } from '../../utils/time';
+import { toIsoString, truncateToSecond } from '../../utils/time';
 import { reviseCode } from '../code';
 import { regenerateCycles } from '../cycleEvents';
 import {
   findEndIndex,
   findLastEventByType,
   findLastUserEvent,
-  moveEvent,
+  formatEventClockTime,
+  getEventTime,
+  moveEventToTime,
   replaceEvent,
   reviseEvent,
 } from '../events';
@@ -15,7 +16,15 @@ import { parseLine } from '../input/text';
 import { ValidationError } from '../ValidationError';
 
 const describeEvent = (event, { clock24h }) =>
-  `“${event.label}” at ${formatClockTime(event.at, event.utcOffsetMin, clock24h)}`;
+  `“${event.label}” at ${formatEventClockTime(event, clock24h)}`;
+
+const getOutcomeEvent = ({ events }) => {
+  const event = findLastEventByType(events, 'outcome');
+  if (event === null) {
+    throw new ValidationError('This code has not ended.');
+  }
+  return event;
+};
 
 export const checkNotInFuture = (atMs, nowMs) => {
   if (atMs > nowMs) {
@@ -23,20 +32,29 @@ export const checkNotInFuture = (atMs, nowMs) => {
   }
 };
 
-export const correctStartTime = (record, { atMs }, context) => {
-  const startedAt = toIsoString(atMs);
-  if (startedAt === record.code.startedAt) {
+/** A time in the same displayed second as `event` means the time of that event. */
+const snapToEvent = (time, event) =>
+  event &&
+  truncateToSecond(Date.parse(event.at)) === truncateToSecond(time.atMs)
+    ? getEventTime(event)
+    : time;
+
+export const correctStartTime = (record, time, context) => {
+  if (toIsoString(time.atMs) === record.code.startedAt) {
     return record;
   }
-  checkNotInFuture(atMs, context.nowMs);
+  checkNotInFuture(time.atMs, context.nowMs);
   const firstEvent = record.events.find(event => !event.voided);
+  const atMs = Math.min(time.atMs, snapToEvent(time, firstEvent).atMs);
+  const startedAt = toIsoString(atMs);
   if (firstEvent !== undefined && startedAt > firstEvent.at) {
     throw new ValidationError(
       `The start cannot be after ${describeEvent(firstEvent, context.settings)}.`,
     );
   }
+  const changes = { startedAt, utcOffsetMin: time.utcOffsetMin };
   return {
-    code: reviseCode(record.code, { startedAt }, context.nowMs),
+    code: reviseCode(record.code, changes, context.nowMs),
     events: record.events.map(event => ({
       ...event,
       offsetMs: Date.parse(event.at) - atMs,
@@ -44,36 +62,34 @@ export const correctStartTime = (record, { atMs }, context) => {
   };
 };
 
-const checkEndTime = ({ code, events }, endedAt, settings) => {
+export const correctEndTime = (record, time, context) => {
+  const { code, events } = record;
+  if (toIsoString(time.atMs) === code.endedAt) {
+    return record;
+  }
+  checkNotInFuture(time.atMs, context.nowMs);
   const lastEvent = findLastUserEvent(events.slice(0, findEndIndex(events)));
+  const endTime = snapToEvent(time, lastEvent);
+  const endedAt = toIsoString(endTime.atMs);
   if (lastEvent !== null && endedAt < lastEvent.at) {
     throw new ValidationError(
-      `The end cannot be before ${describeEvent(lastEvent, settings)}.`,
+      `The end cannot be before ${describeEvent(lastEvent, context.settings)}.`,
     );
   }
   if (endedAt < code.startedAt) {
     throw new ValidationError('The end cannot be before the start.');
   }
-};
-
-export const correctEndTime = (record, { atMs, utcOffsetMin }, context) => {
-  const endedAt = toIsoString(atMs);
-  if (endedAt === record.code.endedAt) {
-    return record;
-  }
-  checkNotInFuture(atMs, context.nowMs);
-  checkEndTime(record, endedAt, context.settings);
-  const offsetMs = atMs - Date.parse(record.code.startedAt);
-  const outcomeEvent = reviseEvent(
-    findLastEventByType(record.events, 'outcome'),
-    { at: endedAt, offsetMs, utcOffsetMin },
-    context.nowMs,
-  );
   const nextRecord = {
-    code: reviseCode(record.code, { endedAt }, context.nowMs),
-    events: moveEvent(record.events, outcomeEvent, context.nowMs),
+    code: reviseCode(code, { endedAt }, context.nowMs),
+    events: moveEventToTime(
+      record,
+      getOutcomeEvent(record),
+      {},
+      endTime,
+      context,
+    ),
   };
-  return regenerateCycles(nextRecord, record.events, context);
+  return regenerateCycles(nextRecord, events, context);
 };
 
 export const correctOutcome = (record, { outcome }, context) => {
@@ -81,7 +97,7 @@ export const correctOutcome = (record, { outcome }, context) => {
     return record;
   }
   const outcomeEvent = reviseEvent(
-    findLastEventByType(record.events, 'outcome'),
+    getOutcomeEvent(record),
     { detail: OUTCOME_LABELS[outcome] },
     context.nowMs,
   );

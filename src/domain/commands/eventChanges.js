@@ -1,23 +1,33 @@
 import { LIST_KINDS } from '../../constants/defaultLists';
 import {
   checkCprOrder,
-  findDependentEvent,
+  findDependentChange,
   relabelCprStarts,
 } from '../cprOrder';
 import { regenerateCycles } from '../cycleEvents';
 import { checkEventCapacity } from '../eventLimit';
-import { createEvent, insertEventByTime, voidEvent } from '../events';
+import {
+  createEvent,
+  getTypeChanges,
+  insertEventByTime,
+  replaceEvent,
+  reviseEvent,
+  voidEvent,
+} from '../events';
 import { parseEventDetail } from '../input/eventDetail';
 import { getNameKey, parseName } from '../input/text';
 import { isTransitionEvent } from '../replay';
 
-const EPINEPHRINE_NAME_KEYS = ['epinephrine', 'epi', 'adrenaline', 'adrenalin'];
+const EPINEPHRINE_PATTERN =
+  /^(epi|epinephrine|adrenaline?)\.? ?($|\d|\(|i[vo]\b)/;
+const INFUSION_PATTERN = /infusion|drip|gtt|\/ ?(min|h)/;
+
+const isEpinephrineDose = nameKey =>
+  EPINEPHRINE_PATTERN.test(nameKey) && !INFUSION_PATTERN.test(nameKey);
 
 /** A medication named epinephrine counts as a dose and resets its timer. */
 export const resolveEventType = (type, label) =>
-  type === 'medication' && EPINEPHRINE_NAME_KEYS.includes(getNameKey(label))
-    ? 'epi'
-    : type;
+  type === 'medication' && isEpinephrineDose(getNameKey(label)) ? 'epi' : type;
 
 /** Validates the text of a user's `draft` and creates its event. */
 export const createUserEvent = ({ code, events }, draft, context) => {
@@ -63,12 +73,18 @@ export const addUserEvents = (record, drafts, context) => {
   return commitEventChange({ ...record, code }, events, newEvents[0], context);
 };
 
-/** Voids `event`, and the event that depends on it, if any. */
+/** Voids `event`, and applies the change that depends on it, if any. */
 export const voidUserEvent = (record, event, context) => {
-  const dependentEvent = findDependentEvent(record.events, event);
+  const change = findDependentChange(record.events, event);
   let events = voidEvent(record.events, event);
-  if (dependentEvent !== null) {
-    events = voidEvent(events, dependentEvent);
+  if (change?.nextType) {
+    const changes = getTypeChanges(change.nextType);
+    events = replaceEvent(
+      events,
+      reviseEvent(change.event, changes, context.nowMs),
+    );
+  } else if (change) {
+    events = voidEvent(events, change.event);
   }
   return commitEventChange(record, events, event, context);
 };

@@ -1,8 +1,15 @@
 import { formatClockTime } from '../../utils/formatTime';
 import { toIsoString } from '../../utils/time';
-import { CLOSING_EVENT_TYPES } from '../cprOrder';
+import { CLOSING_EVENT_TYPES, findNextTransition } from '../cprOrder';
 import { checkTextCapacity } from '../eventLimit';
-import { findEventById, moveEvent, replaceEvent, reviseEvent } from '../events';
+import {
+  findEventById,
+  getEventTime,
+  getTypeChanges,
+  moveEventToTime,
+  replaceEvent,
+  reviseEvent,
+} from '../events';
 import { parseEventDetail } from '../input/eventDetail';
 import { parseName } from '../input/text';
 import { ValidationError } from '../ValidationError';
@@ -20,7 +27,7 @@ export const BEFORE_START_REASON = 'beforeStart';
  * Returns a record whose time range contains `time` (`{ atMs, utcOffsetMin }`),
  * or refuses. With `movesStart`, an earlier time becomes the start.
  */
-const includeTime = (record, { time, movesStart }, context) => {
+const ensureTimeInRange = (record, { time, movesStart }, context) => {
   const { startedAt, endedAt } = record.code;
   const at = toIsoString(time.atMs);
   const formatBound = bound =>
@@ -44,6 +51,25 @@ const includeTime = (record, { time, movesStart }, context) => {
   return correctStartTime(record, time, context);
 };
 
+/** CPR that resumed after a missed ROSC was the re-arrest. */
+const addRoscBeforeResume = (
+  record,
+  roscDraft,
+  resumeEvent,
+  closingTime,
+  context,
+) => {
+  const time = closingTime ?? getEventTime(resumeEvent);
+  const events = moveEventToTime(
+    record,
+    resumeEvent,
+    getTypeChanges('rearrest'),
+    time,
+    context,
+  );
+  return addUserEvents({ ...record, events }, [roscDraft], context);
+};
+
 /**
  * Adds `draft` at a past `time`. With `closingTime` it also adds the event that
  * ends the period, because half of a missed pause is an impossible CPR order.
@@ -51,16 +77,29 @@ const includeTime = (record, { time, movesStart }, context) => {
 export const addEarlierEvent = (record, params, context) => {
   const { draft, time, closingTime = null } = params;
   const drafts = [{ ...draft, ...time, isBackdated: true }];
-  let nextRecord = includeTime(record, params, context);
+  const nextRecord = ensureTimeInRange(record, params, context);
   if (closingTime !== null) {
     if (closingTime.atMs <= time.atMs) {
       throw new ValidationError('The second time must be after the first.');
     }
-    nextRecord = includeTime(nextRecord, { time: closingTime }, context);
+    ensureTimeInRange(nextRecord, { time: closingTime }, context);
     const type = CLOSING_EVENT_TYPES[draft.type];
     drafts.push({ type, ...closingTime, isBackdated: true });
   }
-  return addUserEvents(nextRecord, drafts, context);
+
+  const nextEvent = findNextTransition(
+    nextRecord.events,
+    toIsoString(time.atMs),
+  );
+  return draft.type === 'rosc' && nextEvent?.type === 'cpr_start'
+    ? addRoscBeforeResume(
+        nextRecord,
+        drafts[0],
+        nextEvent,
+        closingTime,
+        context,
+      )
+    : addUserEvents(nextRecord, drafts, context);
 };
 
 /** Changes any of the `time`, `label` and `detail` of an event. */
@@ -80,16 +119,15 @@ export const correctEvent = (record, params, context) => {
     return { ...record, events: replaceEvent(record.events, revisedEvent) };
   }
 
-  const nextRecord = includeTime(record, params, context);
-  const { atMs, utcOffsetMin } = params.time;
-  const offsetMs = atMs - Date.parse(nextRecord.code.startedAt);
-  const movedEvent = reviseEvent(
+  const nextRecord = ensureTimeInRange(record, params, context);
+  const events = moveEventToTime(
+    nextRecord,
     event,
-    { ...changes, at, offsetMs, utcOffsetMin },
-    context.nowMs,
+    changes,
+    params.time,
+    context,
   );
-  const events = moveEvent(nextRecord.events, movedEvent, context.nowMs);
-  return commitEventChange(nextRecord, events, movedEvent, context);
+  return commitEventChange(nextRecord, events, event, context);
 };
 
 export const removeEvent = (record, { eventId }, context) => {

@@ -11,7 +11,7 @@ import {
   voidEvent,
 } from '../events';
 import { replayEvents } from '../replay';
-import { isCodeStale } from '../staleCode';
+import { getStaleTimeMs, isCodeStale } from '../staleCode';
 import { ValidationError } from '../ValidationError';
 import { addUserEvents, commitEventChange } from './eventChanges';
 
@@ -27,7 +27,7 @@ export const createRecord = ({ isCprInProgress }, context) => {
     outcome: null,
     label: '',
     updatedAt: startedAt,
-    utcOffsetMin: context.utcOffsetMin,
+    utcOffsetMin: context.getUtcOffsetMin(context.nowMs),
     editedAt: null,
     revisions: [],
     isPractice: false,
@@ -54,8 +54,14 @@ const saveWithOutcome = (record, outcome, time, context) => {
   return commitEventChange({ ...record, code }, events, event, context);
 };
 
-export const endCode = (record, { outcome }, context) =>
-  saveWithOutcome(record, outcome, {}, context);
+export const endCode = (record, { outcome }, context) => {
+  if (record.code.status === 'active' && isCodeStale(record, context.nowMs)) {
+    throw new ValidationError(
+      'This code was left open. Close this sheet to end it at its last event or resume it.',
+    );
+  }
+  return saveWithOutcome(record, outcome, {}, context);
+};
 
 /** Ends an abandoned code at its last user event and voids the later cycles. */
 export const endCodeAtLastEvent = (record, { outcome }, context) => {
@@ -68,15 +74,32 @@ export const endCodeAtLastEvent = (record, { outcome }, context) => {
   return saveWithOutcome(record, outcome, time, context);
 };
 
+/** Running CPR is closed where the code became stale, so the gap is not CPR time. */
+const listResumeDrafts = ({ code, events }) => {
+  const state = replayEvents(events);
+  if (state.phase !== 'running') {
+    return [{ type: 'cpr_restart', label: 'Code resumed' }];
+  }
+  return [
+    {
+      type: 'cpr_pause',
+      detail: 'No entry for 2 hours',
+      atMs: getStaleTimeMs(code, state),
+    },
+    { type: 'cpr_start', label: 'CPR resumed', restartsCycle: true },
+  ];
+};
+
 /** Continues a recovered or unfinished code. A stale one starts a new cycle. */
 export const resumeCode = (record, _params, context) => {
   if (!isCodeStale(record, context.nowMs)) {
     // A new object is committed, which makes an unfinished code the active one.
     return { ...record };
   }
-  const draft = { type: 'cpr_restart', label: 'Code resumed' };
-  const event = createEvent(record.code, draft, context);
-  return { code: record.code, events: [...record.events, event] };
+  const newEvents = listResumeDrafts(record).map(draft =>
+    createEvent(record.code, draft, context),
+  );
+  return { code: record.code, events: [...record.events, ...newEvents] };
 };
 
 /** The window counts from the tap on End, whatever the corrected end time. */

@@ -3,6 +3,7 @@ import { formatJoules, parseJoules } from '../input/joules';
 import { getConfiguredJoules } from '../settings';
 import { getUndoRemainingSec } from '../undo';
 import { ValidationError } from '../ValidationError';
+import { correctStartTime } from './codeCorrections';
 import { addUserEvents, createUserEvent, voidUserEvent } from './eventChanges';
 
 /** Changes nothing itself: `applyCommand` logs the cycles that are due. */
@@ -58,7 +59,17 @@ export const undoEvent = (record, { eventId }, context) => {
   if (event.voided || getUndoRemainingSec(event, context.nowMs) === 0) {
     return record;
   }
-  return voidUserEvent(record, event, context);
+  const nextRecord = voidUserEvent(record, event, context);
+  const revision = record.code.revisions.at(-1);
+  if (revision?.replacedAt !== event.createdAt || event.offsetMs !== 0) {
+    return nextRecord;
+  }
+  // The same entry moved the start.
+  const time = {
+    atMs: Date.parse(revision.startedAt),
+    utcOffsetMin: revision.utcOffsetMin,
+  };
+  return correctStartTime(nextRecord, time, context);
 };
 
 /** Stores that the warning was `shown` or `overridden`, so that it survives a restart. */

@@ -4,8 +4,8 @@ import {
   formatInOffset,
   formatUtcOffset,
 } from '../../utils/formatTime';
-import { getLogDurationMs, getLogEndMs, getOutcomeLabel } from '../code';
-import { hasClockChanged } from '../logEntries';
+import { hasClockChanged } from '../clockChange';
+import { getLogDurationMs, getOutcomeLabel } from '../code';
 import { computeMetrics } from '../metrics';
 import { serializeCsv } from './csv';
 
@@ -55,7 +55,7 @@ const getCodeCells = (code, clock24h) => ({
 });
 
 const getMetricCells = record => {
-  const metrics = computeMetrics(record, getLogEndMs(record.code));
+  const metrics = computeMetrics(record);
   const { epiIntervalsMs } = metrics;
   return {
     'first cpr (s)': toSeconds(metrics.firstCprMs),

@@ -17,13 +17,17 @@ const CORRECTED_VALUE_NAMES = {
   outcome: 'outcome',
 };
 
-const listOriginalValueFlags = ({ type, detail, revisions }) => {
-  const originalDetail = revisions[0]?.detail ?? detail;
-  return type in CORRECTED_VALUE_NAMES && originalDetail !== detail
-    ? [
-        `${CORRECTED_VALUE_NAMES[type]} corrected, was ${originalDetail || 'blank'}`,
-      ]
-    : [];
+const listOriginalValueFlags = event => {
+  const [original = event] = event.revisions;
+  const valueName = CORRECTED_VALUE_NAMES[event.type];
+  const flags = [];
+  if (valueName === 'dose' && original.label !== event.label) {
+    flags.push('drug name corrected');
+  }
+  if (valueName !== undefined && original.detail !== event.detail) {
+    flags.push(`${valueName} corrected, was ${original.detail || 'blank'}`);
+  }
+  return flags;
 };
 
 const estimateLineCount = (text, charactersPerLine) =>

@@ -1,4 +1,5 @@
-import { formatClockTime, formatDuration } from '../../utils/formatTime';
+import { formatDuration } from '../../utils/formatTime';
+import { formatEventClockTime } from '../events';
 import { listEntryFlags, listLogEntries } from '../logEntries';
 
 /** Returns the events to export, oldest first, with formatted times and flags. */
@@ -8,7 +9,7 @@ export const listEventRows = (events, clock24h) =>
     return {
       event,
       elapsed: formatDuration(event.offsetMs),
-      clockTime: formatClockTime(event.at, event.utcOffsetMin, clock24h),
+      clockTime: formatEventClockTime(event, clock24h),
       flags: listEntryFlags(entry, clock24h),
     };
   });

@@ -1,8 +1,19 @@
-import { SECOND_MS } from '../../constants/time';
+import { HOUR_MS } from '../../constants/time';
+import { truncateToSecond } from '../../utils/time';
 import { findEndIndex } from '../events';
 import { resolveClockTime } from './clockTime';
 
-const truncateToSecond = timeMs => Math.floor(timeMs / SECOND_MS) * SECOND_MS;
+/** Includes the offset before a daylight saving change shortly before the start. */
+const listUtcOffsets = ({ code, events }, getUtcOffsetMin) => {
+  const startMs = Date.parse(code.startedAt);
+  const isSameZone = getUtcOffsetMin(startMs) === code.utcOffsetMin;
+  return [
+    ...[code, ...events.slice(0, findEndIndex(events) + 1)].map(
+      ({ utcOffsetMin }) => utcOffsetMin,
+    ),
+    ...(isSameZone ? [getUtcOffsetMin(startMs - HOUR_MS)] : []),
+  ];
+};
 
 /**
  * Resolves a clock time typed for `record` to `{ atMs, utcOffsetMin }`.
@@ -10,20 +21,22 @@ const truncateToSecond = timeMs => Math.floor(timeMs / SECOND_MS) * SECOND_MS;
  */
 export const resolveRecordTime = (
   text,
-  { record: { code, events }, initialTime, isStart, nowMs, clock24h },
+  { record, initialTime, isStart, nowMs, clock24h, getUtcOffsetMin },
 ) => {
+  const { code } = record;
   const startMs = Date.parse(code.startedAt);
   const endMs = code.endedAt === null ? nowMs : Date.parse(code.endedAt);
-  const timestamps = [
-    initialTime,
-    code,
-    ...events.slice(0, findEndIndex(events) + 1),
-  ];
+
   const { atMs, utcOffsetMin } = resolveClockTime(text, {
     startMs: truncateToSecond(startMs),
     endMs,
     referenceMs: initialTime.atMs,
-    utcOffsetsMin: [...new Set(timestamps.map(item => item.utcOffsetMin))],
+    utcOffsetsMin: [
+      ...new Set([
+        initialTime.utcOffsetMin,
+        ...listUtcOffsets(record, getUtcOffsetMin),
+      ]),
+    ],
     clock24h,
   });
   if (atMs === truncateToSecond(initialTime.atMs)) {

@@ -9,8 +9,7 @@ const INVISIBLE_CHARACTERS = /[\u200B-\u200F\u2060]/g;
 const ARABIC_INDIC_DIGITS = /[\u0660-\u0669\u06F0-\u06F9]/g;
 
 /** Returns `text` as one trimmed NFC line with single spaces. */
-const normalizeLine = text =>
-  text.normalize('NFC').replace(/\s+/g, ' ').trim();
+const normalizeLine = text => text.normalize('NFC').replace(/\s+/g, ' ').trim();
 
 /** Returns the form in which two names are compared. */
 export const getNameKey = name =>

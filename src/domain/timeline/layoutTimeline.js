@@ -1,9 +1,8 @@
-import { LONG_PAUSE_MS } from '../../constants/limits';
 import { SECOND_MS } from '../../constants/time';
 import { formatCount } from '../../utils/formatText';
 import { formatDuration } from '../../utils/formatTime';
 import { getLogDurationMs, getLogEndMs } from '../code';
-import { replayEvents } from '../replay';
+import { isLongPause, replayEvents } from '../replay';
 import { getTimeAxis } from './axis';
 import { layoutMarkers, MARKER_SIZE } from './markers';
 
@@ -108,9 +107,7 @@ export const layoutTimeline = (record, width) => {
       },
     })),
     cprBars: cprSegments.map(createBar),
-    longPauseBars: pauses
-      .filter(pause => pause.durationMs > LONG_PAUSE_MS)
-      .map(createBar),
+    longPauseBars: pauses.filter(isLongPause).map(createBar),
     roscBands,
     roscLabels: roscBands
       .filter(band => band.width >= MIN_ROSC_LABEL_WIDTH)

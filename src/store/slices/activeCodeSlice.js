@@ -14,6 +14,8 @@ const initialState = {
   isUnreadable: false,
   isMetronomeOn: false,
   dismissedNoticeIds: [],
+  // Unconfirmed text of joules prompts, which another sheet can replace.
+  joulesTextByEventId: {},
 };
 
 const resetIfActive = (state, codeId) =>
@@ -34,6 +36,9 @@ const activeCodeSlice = createSlice({
     },
     metronomeSwitched: (state, { payload: isOn }) => {
       state.isMetronomeOn = isOn;
+    },
+    joulesTyped: (state, { payload: { eventId, text } }) => {
+      state.joulesTextByEventId[eventId] = text;
     },
     noticeDismissed: (state, { payload: noticeId }) => {
       state.dismissedNoticeIds.push(noticeId);
@@ -59,6 +64,7 @@ const activeCodeSlice = createSlice({
 
 export const {
   activeCodeRead,
+  joulesTyped,
   metronomeSwitched,
   noticeDismissed,
   recoveredCodeResumed,

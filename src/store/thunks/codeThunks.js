@@ -18,9 +18,9 @@ import { TOMBSTONE } from '../writeQueue';
 import { removeCodeExports } from './exportThunks';
 import { commitRecord } from './persistence';
 
-const createContext = (state, nowMs) => ({
+const createCommandContext = (state, nowMs) => ({
   nowMs,
-  utcOffsetMin: getUtcOffsetMin(nowMs),
+  getUtcOffsetMin,
   settings: selectSettings(state),
   createId,
 });
@@ -43,7 +43,7 @@ const updateRecord =
     return enqueueCommand(async () => {
       const state = getState();
       const result = catchValidationError(() => {
-        const record = getNextRecord(state, createContext(state, nowMs));
+        const record = getNextRecord(state, createCommandContext(state, nowMs));
         checkSingleActiveCode(state, record);
         return record;
       });

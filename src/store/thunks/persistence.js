@@ -1,12 +1,9 @@
 import { SCHEMA_VERSION } from '../../domain/storedFormat';
 import { activeCodeChanged, codeActivated, codeSaved } from '../actions';
 import { selectActiveCodeId, selectRecord } from '../selectors';
+import { serializeRecord } from '../serializeRecord';
 import { writeDeferred } from '../slices/storageSlice';
-import {
-  ACTIVE_CODE_ID_KEY,
-  SCHEMA_VERSION_KEY,
-  serializeRecord,
-} from '../storageKeys';
+import { ACTIVE_CODE_ID_KEY, SCHEMA_VERSION_KEY } from '../storageKeys';
 
 /** Writes `entries` with the format version, unless that is newer or unreadable. */
 export const storeEntries =

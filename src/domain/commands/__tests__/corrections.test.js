@@ -241,3 +241,14 @@ test('setCodeLabel keeps the earlier label and the time of the edit', () => {
     revisions: [{ label: '' }],
   });
 });
+
+test('correctEndTime accepts the displayed second of the last event', () => {
+  const record = buildRecord([
+    [100.6, 'rosc'],
+    [300, 'end', { outcome: 'rosc' }],
+  ]);
+
+  const { code } = correctRecord(record, correctEndTime, buildTime(100));
+
+  expect(code.endedAt).toBe('2027-01-08T14:03:40.600Z');
+});

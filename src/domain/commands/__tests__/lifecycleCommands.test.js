@@ -1,12 +1,15 @@
 import {
   applyCommandAt,
   buildRecord,
+  findEventId,
   getTimeMs,
   listOffsetsSec,
 } from '../../../../test/builders';
 import { replayEvents } from '../../replay';
 import { getCprTimer } from '../../timers';
+import { removeEvent } from '../eventCorrections';
 import {
+  endCode,
   endCodeAtLastEvent,
   reopenCode,
   resumeCode,
@@ -43,6 +46,28 @@ describe('a code left open for a month', () => {
 
   test('has its later cycles voided when it ends at its last event', () => {
     expect(listOffsetsSec(endedRecord, 'cpr_cycle')).toEqual([120]);
+  });
+
+  test('cannot end at the current time', () => {
+    expect(() =>
+      applyCommandAt(record, MONTH_SEC, endCode, { outcome: 'other' }),
+    ).toThrow('This code was left open.');
+  });
+
+  test('does not count the time since it became stale as CPR when it is resumed', () => {
+    expect(
+      applyCommandAt(record, MONTH_SEC, resumeCode).code.cprAccumulatedMs,
+    ).toBe(7_330_000);
+  });
+
+  test('gains no cycles when the events of its resumption are removed', () => {
+    const resumedRecord = applyCommandAt(record, MONTH_SEC, resumeCode);
+    const eventId = findEventId(resumedRecord, 'cpr_pause');
+
+    expect(
+      applyCommandAt(resumedRecord, MONTH_SEC + 5, removeEvent, { eventId })
+        .code.cprCycles,
+    ).toBe(61);
   });
 
   test('starts a new cycle when it is resumed', () => {

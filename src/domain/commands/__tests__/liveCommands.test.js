@@ -2,10 +2,12 @@ import {
   applyCommandAt,
   buildFullRecord,
   buildRecord,
+  buildTime,
   findEventId,
   getTimeMs,
 } from '../../../../test/builders';
 import { findLastEnteredEvent } from '../../undo';
+import { addEarlierEvent } from '../eventCorrections';
 import { endCode } from '../lifecycleCommands';
 import {
   addShockEnergy,
@@ -39,6 +41,21 @@ describe('undoEvent', () => {
     expect(
       undoLastEntry(record, '04:09').events.map(event => event.voided),
     ).toEqual([false, true]);
+  });
+
+  test('restores a start that the entry moved', () => {
+    const params = {
+      draft: { type: 'epi' },
+      time: buildTime(-600),
+      movesStart: true,
+    };
+
+    const { code } = undoLastEntry(
+      buildRecord([[30, addEarlierEvent, params]]),
+      32,
+    );
+
+    expect(code.startedAt).toBe('2027-01-08T14:02:00.000Z');
   });
 
   test('does nothing after 10 seconds', () => {
@@ -104,10 +121,21 @@ test('addShockEnergy keeps the time of the tap and adds no revision', () => {
   });
 });
 
-test.each(['Epinephrine', ' adrenaline ', 'EPI'])(
-  'a medication named %j counts as a dose',
+test.each([
+  'Epinephrine',
+  ' adrenaline ',
+  'EPI',
+  'Epi 1mg',
+  'Epinephrine 1:10,000',
+  'Adrenaline IV',
+])('a medication named %j counts as a dose', label => {
+  expect(buildRecord([[1, 'medication', { label }]]).code.epiCount).toBe(1);
+});
+
+test.each(['Epinephrine infusion', 'Epi 0.1 mcg/kg/min', 'Epidural'])(
+  'a medication named %j does not count as a dose',
   label => {
-    expect(buildRecord([[1, 'medication', { label }]]).code.epiCount).toBe(1);
+    expect(buildRecord([[1, 'medication', { label }]]).code.epiCount).toBe(0);
   },
 );
 

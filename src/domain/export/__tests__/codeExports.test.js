@@ -187,6 +187,17 @@ describe('buildCodeHtml', () => {
     expect(buildCodeHtml(record, true)).toContain('dose corrected, was 150 mg');
   });
 
+  test('says that the original dose belonged to another drug name', () => {
+    const record = correctFirstEvent(
+      [10, 'medication', { label: 'Amiodarone', detail: '300 mg' }],
+      { label: 'Atropine', detail: '1 mg' },
+    );
+
+    expect(buildCodeHtml(record, true)).toContain(
+      'drug name corrected; dose corrected, was 300 mg',
+    );
+  });
+
   test('prints each event of a long code once', () => {
     const record = buildRecord(LONG_CODE_STEPS);
 

@@ -9,6 +9,7 @@ const resolveToIso = (
     now = '2027-01-08T14:45Z',
     clock24h = true,
     utcOffsetMin = 0,
+    getUtcOffsetMin = () => utcOffsetMin,
     record,
   } = {},
 ) => {
@@ -18,6 +19,7 @@ const resolveToIso = (
       record ?? buildRecord([], { startMs: Date.parse(start), utcOffsetMin }),
     initialTime: { atMs: nowMs, utcOffsetMin },
     isStart: false,
+    getUtcOffsetMin,
     nowMs,
     clock24h,
   });
@@ -122,4 +124,17 @@ test('does not resolve the current second to the future', () => {
   };
 
   expect(resolveToIso('14:05', range)).toBe('2027-01-08T14:05:00.200Z');
+});
+
+test('resolves a time before a daylight saving change that preceded the start', () => {
+  const getUtcOffsetMin = timeMs =>
+    timeMs < Date.parse('2027-03-14T07:00Z') ? -300 : -240;
+  const options = {
+    start: '2027-03-14T07:02Z',
+    now: '2027-03-14T07:03Z',
+    utcOffsetMin: -240,
+    getUtcOffsetMin,
+  };
+
+  expect(resolveToIso('01:58', options)).toBe('2027-03-14T06:58:00.000Z');
 });
