@@ -80,6 +80,12 @@ export const CODE_SCENES = {
     },
   }),
   'live-clock-changed': { ...buildLiveScene('05:40'), offset: '01:00' },
+  'live-late-entry': buildSheetScene(
+    'Earlier',
+    'Epinephrine',
+    '−5 min',
+    'Save',
+  ),
   'live-full': {
     ...buildLiveScene('01:00'),
     records: [buildFullRecord(MAX_EVENT_COUNT)],
@@ -123,10 +129,12 @@ export const CODE_SCENES = {
   'sheet-outcome': buildSheetScene('End code'),
   'sheet-dismiss': buildSheetScene('Dismiss'),
   'error-boundary': buildLiveScene('05:40', {
-    open: page =>
-      page.evaluate(() => {
+    open: async page => {
+      await page.evaluate(() => {
         // Makes the next render of a timer throw.
         String.prototype.padStart = null;
-      }),
+      });
+      await page.getByText('Try again').waitFor();
+    },
   }),
 };

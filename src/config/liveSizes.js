@@ -73,8 +73,8 @@ export const LIVE_SIZES = {
     cprButtonHeight: 120,
     restartButtonWidth: '30%',
     treatmentButtonHeight: 168,
-    chipHeight: 80,
-    actionHeight: 120,
+    chipHeight: 64,
+    actionHeight: 136,
     sheetTop: 280,
   },
 };

@@ -12,7 +12,7 @@ const StatGrid = ({ stats }) => (
       const isLong = String(value).length > MAX_COLUMN_VALUE_LENGTH;
       return (
         <View key={label} accessible style={isLong ? styles.row : styles.cell}>
-          <AppText variant="label" maxScale={1.1}>
+          <AppText variant="label" maxScale={1}>
             {label}
           </AppText>
           <AppText
