@@ -6,7 +6,7 @@ export const LIVE_SIZES = {
   compact: {
     gap: 6,
     cardPadding: 4,
-    headerPadding: 4,
+    headerPadding: 8,
     maxTextScale: 1.05,
     elapsedFontSize: 32,
     cprFontSize: 44,
@@ -19,12 +19,12 @@ export const LIVE_SIZES = {
     treatmentButtonHeight: 56,
     chipHeight: 48,
     actionHeight: 48,
-    sheetTop: 138,
+    sheetTop: 142,
   },
   regular: {
     gap: 8,
     cardPadding: 8,
-    headerPadding: 10,
+    headerPadding: 12,
     maxTextScale: 1.1,
     elapsedFontSize: 36,
     cprFontSize: 52,
@@ -42,7 +42,7 @@ export const LIVE_SIZES = {
   wide: {
     gap: 12,
     cardPadding: 12,
-    headerPadding: 12,
+    headerPadding: 14,
     maxTextScale: 1.15,
     elapsedFontSize: 52,
     cprFontSize: 64,
@@ -61,7 +61,7 @@ export const LIVE_SIZES = {
   tall: {
     gap: 16,
     cardPadding: 12,
-    headerPadding: 12,
+    headerPadding: 14,
     maxTextScale: 1.15,
     elapsedFontSize: 52,
     cprFontSize: 112,

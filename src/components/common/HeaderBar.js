@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { RADIUS } from '../../config/theme';
+import { RADIUS, SPACING } from '../../config/theme';
 
 const HeaderBar = ({ children }) => {
   const { colors } = useTheme();
@@ -11,7 +11,10 @@ const HeaderBar = ({ children }) => {
     <View
       style={[
         styles.bar,
-        { backgroundColor: colors.header, paddingTop: insets.top },
+        {
+          backgroundColor: colors.header,
+          paddingTop: Math.max(insets.top, SPACING.sm),
+        },
       ]}
     >
       {children}

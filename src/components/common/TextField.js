@@ -114,7 +114,7 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   multiline: { minHeight: 76, maxHeight: 140, textAlignVertical: 'top' },
-  suffix: { maxWidth: '40%', paddingRight: SPACING.md, textAlign: 'right' },
+  suffix: { maxWidth: '45%', paddingRight: SPACING.md, textAlign: 'right' },
 });
 
 export default TextField;

@@ -75,7 +75,7 @@ const LiveHeader = ({ codeId, sizes }) => {
 };
 
 const styles = StyleSheet.create({
-  row: { paddingTop: SPACING.xs, paddingLeft: 6, paddingRight: SPACING.md },
+  row: { paddingLeft: 6, paddingRight: SPACING.md },
   dismiss: { width: 52 },
   clock: { flex: 1, paddingLeft: 2, borderRadius: RADIUS.control / 2 },
 });

@@ -84,7 +84,10 @@ const listResumeDrafts = ({ code, events }) => {
     {
       type: 'cpr_pause',
       detail: 'No entry for 2 hours',
-      atMs: getStaleTimeMs(code, state),
+      atMs: Math.max(
+        getStaleTimeMs(code, state),
+        Date.parse(state.lastEventAt),
+      ),
     },
     { type: 'cpr_start', label: 'CPR resumed', restartsCycle: true },
   ];

@@ -5,6 +5,7 @@ import { getUndoRemainingSec } from '../undo';
 import { ValidationError } from '../ValidationError';
 import { correctStartTime } from './codeCorrections';
 import { addUserEvents, createUserEvent, voidUserEvent } from './eventChanges';
+import { resumeCode } from './lifecycleCommands';
 
 /** Changes nothing itself: `applyCommand` logs the cycles that are due. */
 export const logDueCycles = record => record;
@@ -17,7 +18,9 @@ export const logEvent = (record, draft, context) => {
   const restartsCycle =
     context.settings.restartCycleOnRhythmOrShock &&
     (draft.type === 'rhythm' || draft.type === 'shock');
-  return addUserEvents(record, [{ ...draft, restartsCycle }], context);
+  // A sheet that stayed open can log to a code that has become stale.
+  const resumedRecord = resumeCode(record, null, context);
+  return addUserEvents(resumedRecord, [{ ...draft, restartsCycle }], context);
 };
 
 export const logShock = (record, _params, context) => {

@@ -10,6 +10,7 @@ import {
   COMMAND_FACTORIES,
   operationsArbitrary,
 } from '../../../test/randomOperations';
+import { isCodeStale } from '../../domain/staleCode';
 import { selectRecord } from '../selectors';
 import { deleteCode, runCommand, startCode } from '../thunks/codeThunks';
 import { loadLogEvents } from '../thunks/logThunks';
@@ -44,6 +45,14 @@ const listRecords = ({ getState, getActiveRecord }) =>
 const countUserEvents = ({ events }) =>
   events.filter(event => event.type !== 'cpr_cycle').length;
 
+/** A live entry first resumes a stale code, which logs a pause and a start, or a restart. */
+const countResumeEvents = record => {
+  if (record.code.status !== 'active' || !isCodeStale(record, Date.now())) {
+    return 0;
+  }
+  return record.code.cprRunning ? 2 : 1;
+};
+
 const runRandomCommand = async (model, record, operation) => {
   const { name, eventIndex } = operation;
   const event = record.events
@@ -56,6 +65,8 @@ const runRandomCommand = async (model, record, operation) => {
     return;
   }
 
+  const expectedAddedCount =
+    1 + (name === 'addEarlierEvent' ? 0 : countResumeEvents(record));
   const thunk = runCommand(
     record.code.id,
     ...COMMAND_FACTORIES[name](operation, event?.id),
@@ -63,7 +74,9 @@ const runRandomCommand = async (model, record, operation) => {
   const { value: nextRecord } = await dispatchAndWait(model, thunk);
 
   if (nextRecord && ['logEvent', 'logNote', 'addEarlierEvent'].includes(name)) {
-    expect(countUserEvents(nextRecord)).toBe(countUserEvents(record) + 1);
+    expect(countUserEvents(nextRecord)).toBe(
+      countUserEvents(record) + expectedAddedCount,
+    );
   }
 };
 

@@ -70,6 +70,14 @@ describe('a code left open for a month', () => {
     ).toBe(61);
   });
 
+  test('is resumed by an event from a sheet that stayed open', () => {
+    const { code } = applyCommandAt(record, MONTH_SEC, logNote, {
+      detail: 'Found open',
+    });
+
+    expect(code.cprAccumulatedMs).toBe(7_330_000);
+  });
+
   test('starts a new cycle when it is resumed', () => {
     const resumedRecord = applyCommandAt(record, MONTH_SEC, resumeCode);
 
