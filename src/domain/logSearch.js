@@ -20,12 +20,11 @@ const toSearchKey = text =>
     .normalize('NFD')
     .replace(/[\u0300-\u036F]/g, '');
 
-const getLabelKey = weakMapMemoize(code =>
-  toSearchKey(code.isPractice ? `practice ${code.label}` : code.label),
-);
+const getLabelKey = code =>
+  toSearchKey(code.isPractice ? `practice ${code.label}` : code.label);
 
 /** Lists each spelling of the start date. 8/1 matches 8 January and August 1. */
-const getDateKey = weakMapMemoize(code => {
+const getDateKey = code => {
   const date = getLocalStartDate(code);
   const year = date.getUTCFullYear();
   const month = date.getUTCMonth() + 1;
@@ -43,7 +42,14 @@ const getDateKey = weakMapMemoize(code => {
     `${month}/${day}/${year}/`,
     `${month}/${day}/${year % 100}/`,
   ].join(' ');
-});
+};
+
+const getSearchIndex = weakMapMemoize(codes => ({
+  labelKeys: codes.map(getLabelKey),
+  dateKeys: codes.map(getDateKey),
+}));
+
+const containsAll = (key, terms) => terms.every(term => key.includes(term));
 
 /** A number must match a whole number of the date key; a word matches a prefix. */
 const toDateTerms = token => {
@@ -61,12 +67,17 @@ const toDateTerms = token => {
 /** Returns the codes with `outcome` (null for any) whose label or date matches `query`. */
 export const filterCodes = (codes, { query, outcome }) => {
   const tokens = toSearchKey(query).split(/[ ,]+/).filter(Boolean);
+  const hasOutcome = code => outcome === null || code.outcome === outcome;
+  if (tokens.length === 0) {
+    return codes.filter(hasOutcome);
+  }
+  const { labelKeys, dateKeys } = getSearchIndex(codes);
   const dateTerms = tokens.flatMap(toDateTerms);
   return codes.filter(
-    code =>
-      (outcome === null || code.outcome === outcome) &&
-      (tokens.every(token => getLabelKey(code).includes(token)) ||
-        dateTerms.every(term => getDateKey(code).includes(term))),
+    (code, index) =>
+      hasOutcome(code) &&
+      (containsAll(labelKeys[index], tokens) ||
+        containsAll(dateKeys[index], dateTerms)),
   );
 };
 

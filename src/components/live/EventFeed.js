@@ -1,6 +1,5 @@
 import {
   memo,
-  useContext,
   useDeferredValue,
   useEffect,
   useEffectEvent,
@@ -10,7 +9,6 @@ import {
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { SPACING } from '../../config/theme';
-import { WindowSizeContext } from '../../context/WindowSizeContext';
 import { listLogEntries } from '../../domain/logEntries';
 import { useRecord } from '../../hooks/useRecord';
 import AppText from '../common/AppText';
@@ -18,6 +16,10 @@ import Card from '../common/Card';
 import { MIN_ROW_HEIGHT } from '../events/EventRow';
 import FeedHeader from './FeedHeader';
 import FeedRow from './FeedRow';
+
+const MIN_VISIBLE_ROW_COUNT = 7;
+const PAGE_ROW_COUNT = 10;
+const PAGE_HEIGHT = PAGE_ROW_COUNT * MIN_ROW_HEIGHT;
 
 const FeedRows = ({ codeId, rowCount, onEntry }) => {
   const { code, events } = useRecord(codeId);
@@ -44,16 +46,28 @@ const FeedRows = ({ codeId, rowCount, onEntry }) => {
 };
 
 /**
- * Mounts the newest rows, down to one window height below the scroll position.
+ * Mounts the newest rows, down to a page below the scroll position.
  * A virtualized list would render every mounted cell again for each new event.
  */
 const EventFeed = ({ codeId }) => {
-  const { height } = useContext(WindowSizeContext);
+  const [visibleRowCount, setVisibleRowCount] = useState(MIN_VISIBLE_ROW_COUNT);
   const scrollViewRef = useRef(null);
   const [scrolledPageCount, setScrolledPageCount] = useState(0);
-  const rowCount = Math.ceil(
-    ((scrolledPageCount + 1) * height) / MIN_ROW_HEIGHT,
-  );
+  // One row more than fits, so that the feed can always be scrolled.
+  const rowCount = visibleRowCount + 1 + scrolledPageCount * PAGE_ROW_COUNT;
+
+  const handleLayout = ({ nativeEvent: { layout } }) =>
+    setVisibleRowCount(
+      Math.max(
+        MIN_VISIBLE_ROW_COUNT,
+        Math.ceil(layout.height / MIN_ROW_HEIGHT),
+      ),
+    );
+
+  const handleScroll = ({ nativeEvent: { contentOffset } }) =>
+    setScrolledPageCount(
+      contentOffset.y > 0 ? 1 + Math.ceil(contentOffset.y / PAGE_HEIGHT) : 0,
+    );
 
   const scrollToNewestRow = () => {
     if (scrolledPageCount > 0) {
@@ -66,15 +80,11 @@ const EventFeed = ({ codeId }) => {
       <FeedHeader codeId={codeId} />
       <ScrollView
         ref={scrollViewRef}
-        testID="event-feed"
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={50}
-        onScroll={({ nativeEvent }) =>
-          setScrolledPageCount(
-            Math.max(0, Math.ceil(nativeEvent.contentOffset.y / height)),
-          )
-        }
+        onLayout={handleLayout}
+        onScroll={handleScroll}
       >
         <FeedRows
           codeId={codeId}
