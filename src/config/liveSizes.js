@@ -19,7 +19,7 @@ export const LIVE_SIZES = {
     treatmentButtonHeight: 56,
     chipHeight: 48,
     actionHeight: 48,
-    sheetTop: 142,
+    sheetTop: 140,
   },
   regular: {
     gap: 8,
