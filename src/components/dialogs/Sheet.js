@@ -61,7 +61,7 @@ const Sheet = ({
     <SheetModal label={title} onRequestClose={requestClose}>
       <MaxTextScaleContext value={maxTextScale}>
         <View style={[styles.handle, { backgroundColor: colors.accent }]} />
-        <Row style={styles.header}>
+        <Row gap={0} style={styles.header}>
           <TitledText
             title={title}
             description={subtitle}

@@ -7,6 +7,7 @@ import { findLastUserEvent } from '../../domain/events';
 import { listLogEntries } from '../../domain/logEntries';
 import { getTimeSinceMs } from '../../domain/timers';
 import { useClockValue } from '../../hooks/useClockValue';
+import { useRecord } from '../../hooks/useRecord';
 import { useRunAction } from '../../hooks/useRunAction';
 import { selectClock24h } from '../../store/selectors';
 import { resumeStoredCode } from '../../store/thunks/codeThunks';
@@ -47,7 +48,8 @@ const describeEvents = (events, nowMs) => {
   return `${count} saved, the last entry ${formatTimeAgo(getTimeSinceMs(lastEvent.at, nowMs))}.`;
 };
 
-const RecoveryBanner = ({ record: { code, events }, isStale }) => {
+const RecoveryBanner = ({ codeId, isStale }) => {
+  const { code, events } = useRecord(codeId);
   const openDialog = useOpenDialog();
   const runAction = useRunAction();
   const clock24h = useSelector(selectClock24h);
@@ -75,7 +77,7 @@ const RecoveryBanner = ({ record: { code, events }, isStale }) => {
         <Button
           label="End at last event"
           onPress={() =>
-            openDialog(<EndCodeSheet codeId={code.id} isAtLastEvent />)
+            openDialog(<EndCodeSheet codeId={codeId} isAtLastEvent />)
           }
           style={styles.button}
         />
@@ -83,13 +85,13 @@ const RecoveryBanner = ({ record: { code, events }, isStale }) => {
       <Button
         label="Resume recovered code"
         variant={isStale ? 'outlined' : 'primary'}
-        onPress={() => runAction(resumeStoredCode(code.id), 'medium')}
+        onPress={() => runAction(resumeStoredCode(codeId), 'medium')}
         style={styles.button}
       />
       <Button
         label="Discard"
         variant="destructiveText"
-        onPress={() => openDialog(<DiscardSheet codeId={code.id} />)}
+        onPress={() => openDialog(<DiscardSheet codeId={codeId} />)}
       />
     </Card>
   );

@@ -1,5 +1,7 @@
 import { memo } from 'react';
 
+import { replayEvents } from '../../domain/replay';
+import { useLiveValue } from '../../hooks/useClockValue';
 import { useLogEvent } from '../../hooks/useLogEvent';
 import { REPEAT_WINDOW_MS } from '../../utils/pressFilter';
 import StackedButton from '../common/StackedButton';
@@ -30,7 +32,8 @@ const RestartButton = memo(function RestartButton({ disabled, tone, sizes }) {
   );
 });
 
-const CprButtons = ({ phase, tone, sizes }) => {
+const CprButtons = ({ tone, sizes }) => {
+  const phase = useLiveValue(({ events }) => replayEvents(events).phase);
   const logDraft = useLogEvent();
   const { label, icon, type } = ACTIONS_BY_PHASE[phase];
   const height = sizes.cprButtonHeight;
@@ -61,4 +64,4 @@ const CprButtons = ({ phase, tone, sizes }) => {
   );
 };
 
-export default memo(CprButtons);
+export default CprButtons;

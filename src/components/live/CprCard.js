@@ -1,12 +1,8 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
 
 import { TIMER_TONES } from '../../config/timerTones';
-import { getCprFractionPercent } from '../../domain/metrics';
 import { getCprTimer } from '../../domain/timers';
-import { useClockValue } from '../../hooks/useClockValue';
-import { selectActiveRecord } from '../../store/selectors';
+import { useLiveValue } from '../../hooks/useClockValue';
 import { formatDuration } from '../../utils/formatTime';
 import AppText from '../common/AppText';
 import Row from '../common/Row';
@@ -16,10 +12,38 @@ import TimerCard from './TimerCard';
 import TimerLabel from './TimerLabel';
 import { describeCprStatus, LEVEL_ICONS } from './timerStatus';
 
-const CprCardView = memo(function CprCardView({ timer, sizes }) {
-  const isRosc = timer.phase === 'rosc';
-  const tone = TIMER_TONES[isRosc ? 'rosc' : timer.level];
-  const progress = 1 - timer.remainingMs / timer.intervalMs;
+const TONE_ICONS = { ...LEVEL_ICONS, rosc: 'heart-pulse' };
+
+const useCprTimerValue = getValue =>
+  useLiveValue((record, nowMs) => getValue(getCprTimer(record, nowMs)));
+
+const CprStatus = labelProps => {
+  const text = useCprTimerValue(describeCprStatus);
+  return <TimerLabel text={text} {...labelProps} />;
+};
+
+const CprTime = textProps => {
+  const timeMs = useCprTimerValue(timer =>
+    timer.phase === 'rosc' ? timer.phaseElapsedMs : timer.remainingMs,
+  );
+  return (
+    <AppText
+      testID="cpr-remaining-time"
+      variant="timer"
+      numberOfLines={1}
+      style={styles.time}
+      {...textProps}
+    >
+      {formatDuration(timeMs)}
+    </AppText>
+  );
+};
+
+const CprCard = ({ sizes }) => {
+  const toneName = useCprTimerValue(timer =>
+    timer.phase === 'rosc' ? 'rosc' : timer.level,
+  );
+  const tone = TIMER_TONES[toneName];
 
   return (
     <TimerCard testID="cpr-card" tone={tone} sizes={sizes}>
@@ -28,42 +52,14 @@ const CprCardView = memo(function CprCardView({ timer, sizes }) {
           accessible
           style={[styles.timer, { minWidth: sizes.cprTimerMinWidth }]}
         >
-          <TimerLabel
-            text={describeCprStatus(timer)}
-            icon={isRosc ? 'heart-pulse' : LEVEL_ICONS[timer.level]}
-            color={tone.label}
-          />
-          <AppText
-            testID="cpr-remaining-time"
-            variant="timer"
-            size={sizes.cprFontSize}
-            color={tone.text}
-            numberOfLines={1}
-            style={styles.time}
-          >
-            {formatDuration(isRosc ? timer.phaseElapsedMs : timer.remainingMs)}
-          </AppText>
+          <CprStatus icon={TONE_ICONS[toneName]} color={tone.label} />
+          <CprTime size={sizes.cprFontSize} color={tone.text} />
         </View>
-        <CprButtons phase={timer.phase} tone={tone} sizes={sizes} />
+        <CprButtons tone={tone} sizes={sizes} />
       </Row>
-      <CprProgress
-        progress={isRosc ? null : progress}
-        cycleCount={timer.cycleCount}
-        fractionPercent={timer.fractionPercent}
-        tone={tone}
-        sizes={sizes}
-      />
+      <CprProgress tone={tone} sizes={sizes} />
     </TimerCard>
   );
-});
-
-const CprCard = ({ sizes }) => {
-  const record = useSelector(selectActiveRecord);
-  const timer = useClockValue(nowMs => ({
-    ...getCprTimer(record, nowMs),
-    fractionPercent: getCprFractionPercent(record.events, nowMs),
-  }));
-  return <CprCardView timer={timer} sizes={sizes} />;
 };
 
 const styles = StyleSheet.create({

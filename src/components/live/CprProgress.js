@@ -1,38 +1,48 @@
-import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../config/theme';
+import { getCprFractionPercent } from '../../domain/metrics';
+import { getCprTimer } from '../../domain/timers';
+import { useLiveValue } from '../../hooks/useClockValue';
 import { formatOptional, formatPercent } from '../../utils/formatText';
 import AppText from '../common/AppText';
 import ProgressBar from '../common/ProgressBar';
 import Row from '../common/Row';
 
-/** The cycle's `progress` (0 to 1, or null for no bar), the cycle count and the CPR fraction. */
-const CprProgress = ({
-  progress,
-  cycleCount,
-  fractionPercent,
-  tone,
-  sizes,
-}) => (
-  <Row style={[styles.row, { marginTop: sizes.cardPadding / 2 }]}>
-    {progress !== null && (
-      <ProgressBar
-        label="CPR cycle progress"
-        progress={progress}
-        color={tone.accent}
-        trackColor={tone.track}
-        style={styles.bar}
-      />
-    )}
-    <AppText variant="label" color={tone.label} style={styles.counts}>
-      <AppText testID="cpr-cycle-count" variant="label" color={tone.label}>
-        {cycleCount}
+const getFigures = (record, nowMs) => {
+  const { phase, cycleCount, remainingMs, intervalMs } = getCprTimer(
+    record,
+    nowMs,
+  );
+  return {
+    progress: phase === 'rosc' ? null : 1 - remainingMs / intervalMs,
+    cycleCount,
+    fractionPercent: getCprFractionPercent(record.events, nowMs),
+  };
+};
+
+const CprProgress = ({ tone, sizes }) => {
+  const { progress, cycleCount, fractionPercent } = useLiveValue(getFigures);
+  return (
+    <Row style={[styles.row, { marginTop: sizes.cardPadding / 2 }]}>
+      {progress !== null && (
+        <ProgressBar
+          label="CPR cycle progress"
+          progress={progress}
+          color={tone.accent}
+          trackColor={tone.track}
+          style={styles.bar}
+        />
+      )}
+      <AppText variant="label" color={tone.label} style={styles.counts}>
+        <AppText testID="cpr-cycle-count" variant="label" color={tone.label}>
+          {cycleCount}
+        </AppText>
+        {` ${cycleCount === 1 ? 'cycle' : 'cycles'} · CCF ${formatOptional(fractionPercent, formatPercent)}`}
       </AppText>
-      {` ${cycleCount === 1 ? 'cycle' : 'cycles'} · CCF ${formatOptional(fractionPercent, formatPercent)}`}
-    </AppText>
-  </Row>
-);
+    </Row>
+  );
+};
 
 const styles = StyleSheet.create({
   row: { justifyContent: 'flex-end' },
@@ -40,4 +50,4 @@ const styles = StyleSheet.create({
   counts: { minWidth: 140, paddingLeft: SPACING.xs, textAlign: 'right' },
 });
 
-export default memo(CprProgress);
+export default CprProgress;

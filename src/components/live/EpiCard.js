@@ -1,18 +1,20 @@
-import { memo } from 'react';
 import { useSelector } from 'react-redux';
 
 import { logEpinephrine } from '../../domain/commands/liveCommands';
 import { getEpiTimer } from '../../domain/timers';
-import { useClockValue } from '../../hooks/useClockValue';
+import { useLiveValue } from '../../hooks/useClockValue';
 import { useRunAction } from '../../hooks/useRunAction';
-import { selectActiveRecord, selectSettings } from '../../store/selectors';
+import { selectSettings } from '../../store/selectors';
 import { runCommand } from '../../store/thunks/codeThunks';
 import TreatmentButton from './TreatmentButton';
 import TreatmentCard from './TreatmentCard';
 
-const EpiCardView = memo(function EpiCardView({ codeId, level, sizes }) {
+const EpiCard = ({ codeId, sizes }) => {
   const runAction = useRunAction();
-  const { epiDoseText } = useSelector(selectSettings);
+  const { epiDoseText, epiIntervalSec } = useSelector(selectSettings);
+  const level = useLiveValue(
+    (record, nowMs) => getEpiTimer(record, epiIntervalSec, nowMs).level,
+  );
 
   const isDue = level === 'alarm';
   const accentColor = isDue ? 'onAlarm' : 'medication';
@@ -39,15 +41,6 @@ const EpiCardView = memo(function EpiCardView({ codeId, level, sizes }) {
       />
     </TreatmentCard>
   );
-});
-
-const EpiCard = ({ sizes }) => {
-  const record = useSelector(selectActiveRecord);
-  const { epiIntervalSec } = useSelector(selectSettings);
-  const level = useClockValue(
-    nowMs => getEpiTimer(record, epiIntervalSec, nowMs).level,
-  );
-  return <EpiCardView codeId={record.code.id} level={level} sizes={sizes} />;
 };
 
 export default EpiCard;

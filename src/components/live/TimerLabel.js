@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import AppText from '../common/AppText';
@@ -18,4 +17,4 @@ const styles = StyleSheet.create({
   row: { flexShrink: 1 },
 });
 
-export default memo(TimerLabel);
+export default TimerLabel;

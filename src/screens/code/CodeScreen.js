@@ -3,16 +3,16 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import RecoveryBanner from '../../components/idle/RecoveryBanner';
 import { isCodeStale } from '../../domain/staleCode';
-import { useClockValue } from '../../hooks/useClockValue';
-import { selectActiveRecord } from '../../store/selectors';
+import { useLiveValue } from '../../hooks/useClockValue';
+import { selectActiveCodeId } from '../../store/selectors';
 import { metronomeSwitched } from '../../store/slices/activeCodeSlice';
 import IdleScreen from './IdleScreen';
 import LiveScreen from './LiveScreen';
 
-const ActiveCodeScreen = ({ record }) => {
+const ActiveCodeScreen = ({ codeId }) => {
   const dispatch = useDispatch();
   const isRecovered = useSelector(state => state.activeCode.isRecovered);
-  const isStale = useClockValue(nowMs => isCodeStale(record, nowMs));
+  const isStale = useLiveValue(isCodeStale);
 
   useEffect(() => {
     if (isStale) {
@@ -22,19 +22,19 @@ const ActiveCodeScreen = ({ record }) => {
 
   return isRecovered || isStale ? (
     <IdleScreen
-      recoveryBanner={<RecoveryBanner record={record} isStale={isStale} />}
+      recoveryBanner={<RecoveryBanner codeId={codeId} isStale={isStale} />}
     />
   ) : (
-    <LiveScreen codeId={record.code.id} />
+    <LiveScreen codeId={codeId} />
   );
 };
 
 const CodeScreen = () => {
-  const record = useSelector(selectActiveRecord);
-  return record === null ? (
+  const codeId = useSelector(selectActiveCodeId);
+  return codeId === null ? (
     <IdleScreen />
   ) : (
-    <ActiveCodeScreen key={record.code.id} record={record} />
+    <ActiveCodeScreen key={codeId} codeId={codeId} />
   );
 };
 

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { memo, useCallback } from 'react';
+import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
@@ -46,7 +46,7 @@ const LiveScreen = ({ codeId }) => {
             <CprCard sizes={sizes} />
             <Row gap={gap}>
               <ShockCard codeId={codeId} sizes={sizes} />
-              <EpiCard sizes={sizes} />
+              <EpiCard codeId={codeId} sizes={sizes} />
             </Row>
             <RhythmRow sizes={sizes} />
             <ActionRow codeId={codeId} sizes={sizes} />
@@ -68,4 +68,4 @@ const styles = StyleSheet.create({
   wideControls: { width: '54%', minWidth: 404 },
 });
 
-export default memo(LiveScreen);
+export default LiveScreen;
