@@ -8,7 +8,7 @@ h2 small { float: right; font-weight: normal; }
 p { margin: 4px 0; }
 header { display: flex; align-items: flex-start; }
 .summary { flex: 1; padding-right: 16px; }
-.patient-label { width: 270px; height: 130px; padding: 6px; border: 1px solid black; }
+.patient-label { width: 270px; height: 130px; margin-right: 2px; padding: 6px; border: 1px solid black; }
 .field { display: flex; padding: 2px 0; }
 .field span { flex: 0 0 120px; padding-right: 6px; }
 .figures { display: flex; flex-wrap: wrap; margin-bottom: 6px; }
