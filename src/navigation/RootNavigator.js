@@ -7,7 +7,7 @@ import { useDispatch } from 'react-redux';
 import DialogHost from '../components/dialogs/DialogHost';
 import CodeScreen from '../screens/code/CodeScreen';
 import ListsScreen from '../screens/lists/ListsScreen';
-import { removeAllExports } from '../store/thunks/exportThunks';
+import { removeAllExports } from '../store/thunks/exportCleanupThunks';
 import { loadLogs } from '../store/thunks/logThunks';
 import { LogsStack, SettingsStack } from './stacks';
 import TabBar from './TabBar';

@@ -15,7 +15,7 @@ import { selectActiveCodeId, selectRecord, selectSettings } from '../selectors';
 import { recoveredCodeResumed } from '../slices/activeCodeSlice';
 import { ACTIVE_CODE_ID_KEY, getCodeKey, getEventsKey } from '../storageKeys';
 import { TOMBSTONE } from '../writeQueue';
-import { removeCodeExports } from './exportThunks';
+import { removeCodeExports } from './exportCleanupThunks';
 import { commitRecord } from './persistence';
 
 const createCommandContext = (state, nowMs) => ({

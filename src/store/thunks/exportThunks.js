@@ -9,12 +9,11 @@ import { getCodeFileName, getListFileName } from '../../domain/export/fileName';
 import { parseStoredEvents } from '../../domain/storedFormat';
 import { splitIntoBatches } from '../../utils/async';
 import { getUtcOffsetMin } from '../../utils/time';
+import { getCodeDirectory, LIST_DIRECTORY } from '../exportPaths';
 import { selectClock24h, selectRecord } from '../selectors';
 import { getEventsKey } from '../storageKeys';
 import { readValues } from '../storageReader';
 
-const EXPORTS_DIRECTORY = 'exports';
-const LIST_DIRECTORY = `${EXPORTS_DIRECTORY}/list`;
 const EVENTS_BATCH_SIZE = 20;
 
 const FORMATS = {
@@ -49,8 +48,7 @@ export const exportCode =
     const record = selectRecord(getState(), codeId);
     const clock24h = selectClock24h(getState());
     const content = FORMATS[format].buildContent(record, clock24h);
-    // One directory per code, because two codes can start in the same minute.
-    const path = `${EXPORTS_DIRECTORY}/${codeId}/${getCodeFileName(record.code, format)}`;
+    const path = `${getCodeDirectory(codeId)}/${getCodeFileName(record.code, format)}`;
     return writeAndShare(services, format, path, content);
   };
 
@@ -93,14 +91,3 @@ export const exportCodeList =
     const status = await writeAndShare(services, 'csv', path, content);
     return { status, unreadableCodes, unreadableCodeIds };
   };
-
-/** A failure is not reported: the next launch removes every export. */
-const removeCachePaths =
-  paths =>
-  (_dispatch, _getState, { services }) =>
-    Promise.allSettled(paths.map(path => services.fileCache.removePath(path)));
-
-export const removeAllExports = () => removeCachePaths([EXPORTS_DIRECTORY]);
-
-export const removeCodeExports = codeId =>
-  removeCachePaths([`${EXPORTS_DIRECTORY}/${codeId}`, LIST_DIRECTORY]);
