@@ -24,6 +24,12 @@ export const reviseCode = (code, changes, nowMs) => {
   };
 };
 
+/** Returns the start of a code, or of one of its revisions. */
+export const getStartTime = ({ startedAt, utcOffsetMin }) => ({
+  atMs: Date.parse(startedAt),
+  utcOffsetMin,
+});
+
 /** Returns the time at which Start was tapped, before any correction. */
 export const getOriginalStartedAt = code =>
   code.revisions[0]?.startedAt ?? code.startedAt;

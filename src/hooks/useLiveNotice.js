@@ -5,6 +5,7 @@ import { undoEvent } from '../domain/commands/liveCommands';
 import { findLimitMessage } from '../domain/eventLimit';
 import { findSuggestedTransition } from '../domain/suggestions';
 import { findLastEnteredEvent, getUndoRemainingSec } from '../domain/undo';
+import { selectAreAlertsAllowed } from '../store/selectors';
 import { runCommand } from '../store/thunks/codeThunks';
 import { formatDuration } from '../utils/formatTime';
 import { useClockValue } from './useClockValue';
@@ -39,12 +40,11 @@ const NO_ALERTS_NOTICE = {
   message: 'No alerts while the phone is locked.',
 };
 
-const selectShowsNoAlertsNotice = ({ device }) =>
+const selectShowsNoAlertsNotice = state =>
   // A short window has no room for both this and the visual pulse.
-  !device.isAudioUnavailable &&
-  device.notificationPermission !== null &&
-  (device.notificationPermission !== 'granted' ||
-    device.isAlertSchedulingFailing);
+  !state.device.isAudioUnavailable &&
+  state.device.notificationPermission !== null &&
+  (!selectAreAlertsAllowed(state) || state.device.isAlertSchedulingFailing);
 
 /** Returns the most urgent notice of the live screen that is not dismissed, or null. */
 export const useLiveNotice = record => {

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { getStartTime } from '../../domain/code';
 import {
   correctEndTime,
   correctStartTime,
@@ -19,10 +20,7 @@ const BOUNDARIES = {
     title: 'Start time',
     subtitle: 'When did the code begin?',
     command: correctStartTime,
-    getTime: ({ code }) => ({
-      atMs: Date.parse(code.startedAt),
-      utcOffsetMin: code.utcOffsetMin,
-    }),
+    getTime: ({ code }) => getStartTime(code),
   },
   end: {
     title: 'End time',

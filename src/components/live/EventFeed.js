@@ -1,5 +1,4 @@
 import {
-  memo,
   useDeferredValue,
   useEffect,
   useEffectEvent,
@@ -101,4 +100,4 @@ const styles = StyleSheet.create({
   empty: { padding: SPACING.lg, textAlign: 'center' },
 });
 
-export default memo(EventFeed);
+export default EventFeed;

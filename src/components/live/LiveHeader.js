@@ -3,7 +3,8 @@ import { useSelector } from 'react-redux';
 
 import { RADIUS, SPACING } from '../../config/theme';
 import { useOpenDialog } from '../../context/DialogContext';
-import { selectActiveCode, selectClock24h } from '../../store/selectors';
+import { useActiveCodeField } from '../../hooks/useActiveCodeField';
+import { selectClock24h } from '../../store/selectors';
 import { formatShortClockTime } from '../../utils/formatTime';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
@@ -19,10 +20,8 @@ import MetronomeToggle from '../metronome/MetronomeToggle';
 import { TimeSinceFigure } from './CodeFigures';
 
 const LiveHeader = ({ codeId, sizes }) => {
-  const startedAt = useSelector(state => selectActiveCode(state)?.startedAt);
-  const utcOffsetMin = useSelector(
-    state => selectActiveCode(state)?.utcOffsetMin,
-  );
+  const startedAt = useActiveCodeField('startedAt');
+  const utcOffsetMin = useActiveCodeField('utcOffsetMin');
   const openDialog = useOpenDialog();
   const clock24h = useSelector(selectClock24h);
 

@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import { useSelector } from 'react-redux';
 
 import { logShock } from '../../domain/commands/liveCommands';
@@ -12,13 +11,18 @@ import { useOpenJoulesSheet } from '../events/useOpenJoulesSheet';
 import TreatmentButton from './TreatmentButton';
 import TreatmentCard from './TreatmentCard';
 
+const selectNextJoules = state =>
+  getConfiguredJoules(
+    selectSettings(state),
+    selectActiveCode(state)?.shockCount,
+  );
+
 const ShockCard = ({ codeId, sizes }) => {
-  const shockCount = useSelector(state => selectActiveCode(state)?.shockCount);
   const runAction = useRunAction();
   const openJoulesSheet = useOpenJoulesSheet();
-  const joules = getConfiguredJoules(useSelector(selectSettings), shockCount);
+  const joules = useSelector(selectNextJoules);
 
-  const handlePress = useCallback(async () => {
+  const handlePress = async () => {
     const { value: record } = await runAction(
       runCommand(codeId, logShock),
       'heavy',
@@ -27,7 +31,7 @@ const ShockCard = ({ codeId, sizes }) => {
     if (event?.detail === '') {
       openJoulesSheet(event);
     }
-  }, [codeId, openJoulesSheet, runAction]);
+  };
 
   return (
     <TreatmentCard

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { RADIUS, SPACING } from '../../config/theme';
@@ -47,4 +46,4 @@ const styles = StyleSheet.create({
   },
 });
 
-export default memo(TreatmentButton);
+export default TreatmentButton;

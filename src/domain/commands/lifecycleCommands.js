@@ -1,12 +1,13 @@
 import { OUTCOME_LABELS } from '../../constants/outcomes';
 import { MINUTE_MS } from '../../constants/time';
 import { toIsoString } from '../../utils/time';
-import { reviseCode } from '../code';
+import { getStartTime, reviseCode } from '../code';
 import { deriveCode } from '../deriveCode';
 import {
   createEvent,
   findLastEventByType,
   findLastUserEvent,
+  getEventTime,
   insertEventByTime,
   voidEvent,
 } from '../events';
@@ -67,8 +68,7 @@ export const endCode = (record, { outcome }, context) => {
 export const endCodeAtLastEvent = (record, { outcome }, context) => {
   const lastEvent = findLastUserEvent(record.events);
   const time = {
-    atMs: Date.parse(lastEvent?.at ?? record.code.startedAt),
-    utcOffsetMin: (lastEvent ?? record.code).utcOffsetMin,
+    ...(lastEvent ? getEventTime(lastEvent) : getStartTime(record.code)),
     isBackdated: true,
   };
   return saveWithOutcome(record, outcome, time, context);
@@ -141,8 +141,7 @@ export const reopenCode = (record, _params, context) => {
   const draft = {
     type,
     detail: 'Code ended, then reopened',
-    atMs: Date.parse(outcomeEvent.at),
-    utcOffsetMin: outcomeEvent.utcOffsetMin,
+    ...getEventTime(outcomeEvent),
   };
   return addUserEvents({ code, events }, [draft], context);
 };

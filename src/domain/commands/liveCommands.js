@@ -1,3 +1,4 @@
+import { getStartTime } from '../code';
 import { findEventById, replaceEvent } from '../events';
 import { formatJoules, parseJoules } from '../input/joules';
 import { getConfiguredJoules } from '../settings';
@@ -68,11 +69,7 @@ export const undoEvent = (record, { eventId }, context) => {
     return nextRecord;
   }
   // The same entry moved the start.
-  const time = {
-    atMs: Date.parse(revision.startedAt),
-    utcOffsetMin: revision.utcOffsetMin,
-  };
-  return correctStartTime(nextRecord, time, context);
+  return correctStartTime(nextRecord, getStartTime(revision), context);
 };
 
 /** Stores that the warning was `shown` or `overridden`, so that it survives a restart. */
