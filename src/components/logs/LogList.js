@@ -2,18 +2,21 @@ import { memo } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { SPACING } from '../../config/theme';
-import { isSameStartMonth } from '../../domain/logSearch';
 import { formatInOffset } from '../../utils/formatTime';
 import AppText from '../common/AppText';
 import LogRow from './LogRow';
+
+const formatStartMonth = code =>
+  formatInOffset(code.startedAt, code.utcOffsetMin, 'MMMM YYYY');
 
 const LogList = ({ codes }) => {
   // Each row compares itself with its predecessor, so grouping costs nothing off screen.
   const renderCode = ({ item: code, index }) => (
     <>
-      {(index === 0 || !isSameStartMonth(codes[index - 1], code)) && (
+      {(index === 0 ||
+        formatStartMonth(codes[index - 1]) !== formatStartMonth(code)) && (
         <AppText role="heading" variant="label" style={styles.month}>
-          {formatInOffset(code.startedAt, code.utcOffsetMin, 'MMMM YYYY')}
+          {formatStartMonth(code)}
         </AppText>
       )}
       <LogRow code={code} />
