@@ -120,8 +120,11 @@ const settingsSchema = v.looseObject({
 });
 
 /** Returns a parser that throws on invalid JSON or on a value of the wrong shape. */
-const createParser = schema => json =>
-  v.parse(schema, JSON.parse(json), { abortEarly: true });
+const createParser = schema => json => {
+  const value = JSON.parse(json);
+  v.assert(schema, value);
+  return value;
+};
 
 export const parseStoredCode = createParser(codeSchema);
 export const parseStoredEvents = createParser(eventsSchema);
