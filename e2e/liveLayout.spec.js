@@ -30,6 +30,12 @@ const BUTTON_NAMES = [
   'Summary',
 ];
 
+const UNDO_SCENE_NAMES = [
+  'live-late-entry',
+  'live-rearrest-suggested',
+  'live-audio-and-save-failed',
+];
+
 const listControls = page => [
   page.getByTestId('metronome-toggle'),
   ...BUTTON_NAMES.map(name => getButton(page, name)),
@@ -68,6 +74,16 @@ for (const variantName of [
       expect(overflowWidth, testId).toBe(0);
     }
   });
+
+  for (const sceneName of UNDO_SCENE_NAMES) {
+    test(`${variantName}: Undo is fully visible in ${sceneName}`, async ({
+      page,
+    }) => {
+      await openScene(page, SCENES[sceneName], variant);
+
+      await expect(getButton(page, /^Undo/)).toBeInViewport({ ratio: 0.99 });
+    });
+  }
 
   test(`${variantName}: no control moves when the state changes`, async ({
     page,

@@ -14,6 +14,20 @@ const buildSheetScene = (...buttonNames) =>
 
 const startMetronome = page => page.getByTestId('metronome-toggle').tap();
 
+const startFailingMetronome = async page => {
+  await page.evaluate(() =>
+    addEventListener('playing', event => event.stopPropagation(), true),
+  );
+  await startMetronome(page);
+  await page.getByTestId('visual-pulse').waitFor();
+};
+
+const logUnsavedRhythm = async page => {
+  await page.getByTestId('cpr-card').waitFor();
+  await failStorageWrites(page);
+  await tapButton(page, /^PEA/);
+};
+
 const openLatestEvent = page => page.getByTestId('event-row').first().tap();
 
 export const CODE_SCENES = {
@@ -35,11 +49,7 @@ export const CODE_SCENES = {
     open: createTapSequence('Start code'),
   },
   'live-cycle-ending-save-failed': buildLiveScene('06:08', {
-    open: async page => {
-      await page.getByTestId('cpr-card').waitFor();
-      await failStorageWrites(page);
-      await tapButton(page, /^PEA/);
-    },
+    open: logUnsavedRhythm,
   }),
   'live-alarms': buildLiveScene('06:22', { settings: { epiIntervalSec: 180 } }),
   'live-long-pause': buildLiveScene('06:45'),
@@ -61,12 +71,12 @@ export const CODE_SCENES = {
     ],
   }),
   'live-audio-unavailable': buildLiveScene('05:40', {
+    open: startFailingMetronome,
+  }),
+  'live-audio-and-save-failed': buildLiveScene('05:40', {
     open: async page => {
-      await page.evaluate(() =>
-        addEventListener('playing', event => event.stopPropagation(), true),
-      );
-      await startMetronome(page);
-      await page.getByTestId('visual-pulse').waitFor();
+      await startFailingMetronome(page);
+      await logUnsavedRhythm(page);
     },
   }),
   'live-silent-mode': buildLiveScene('05:40', {

@@ -71,6 +71,27 @@ describe('the schedule', () => {
     expect(getSchedule(services)).toMatchObject(expectedSchedule);
   });
 
+  test('is not replaced after an event that moves no deadline', async () => {
+    const { notificationScheduler } = await renderRunningCode();
+    const { alerts } = notificationScheduler;
+
+    await pressButtons('VF');
+
+    expect(notificationScheduler.alerts).toBe(alerts);
+  });
+
+  test('gains a cycle when an event postpones the stale time', async () => {
+    const services = await renderRunningCode({
+      steps: [[0, 'cpr_start']],
+      settings: { cprIntervalSec: 300 },
+    });
+    expect(getSchedule(services)).not.toHaveProperty('cpr-cycle-24');
+
+    await pressButtons('VF');
+
+    expect(getSchedule(services)).toMatchObject({ 'cpr-cycle-24': 7200 });
+  });
+
   test('follows the interval settings', async () => {
     const services = await renderRunningCode();
     await openTab('settings');

@@ -62,6 +62,16 @@ test('a new event renders only its own row', async () => {
   );
 });
 
+test('an undo renders none of the remaining rows', async () => {
+  await renderLiveCode({ steps: REFERENCE_STEPS.slice(0, 4), offset: '01:30' });
+  await pressButtons('PEA');
+  EventRow.mockClear();
+
+  await pressButtons('Undo 10');
+
+  expect(EventRow).not.toHaveBeenCalled();
+});
+
 test('the idle screen runs no timer after a code has ended', async () => {
   await renderReferenceCode();
   await pressButtons('End code', 'ROSC');

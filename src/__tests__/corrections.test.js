@@ -108,10 +108,13 @@ describe('on the live screen', () => {
     expect(getText('epi-count')).toBe('0');
   });
 
-  test('a late entry can be undone from a notice', async () => {
-    await renderLiveCode({ offset: '02:00' });
+  test('a late entry can be undone while its row is far down the feed', async () => {
+    await renderLiveCode({
+      steps: Array.from({ length: 20 }, () => ['01:30', 'shock']),
+      offset: '02:00',
+    });
 
-    await pressButtons('Earlier', 'Epinephrine', '−1 min', 'Save', 'Undo');
+    await pressButtons('Earlier', 'Epinephrine', '−1 min', 'Save', 'Undo 10');
 
     expect(getText('epi-count')).toBe('0');
   });

@@ -134,6 +134,32 @@ describe('Epinephrine', () => {
   });
 });
 
+test('a pause shows its duration once CPR resumes', async () => {
+  await renderLiveCode({
+    steps: [
+      [0, 'cpr_start'],
+      [30, 'cpr_pause'],
+    ],
+    offset: 39,
+  });
+
+  await pressButtons('Resume CPR');
+
+  expect(listRowTexts('event-row')[1]).toBe('00:30 CPR paused 9 s 14:02:30');
+});
+
+test('Undo stays in its row when a cycle is logged above it', async () => {
+  await renderLiveCode({ steps: [[0, 'cpr_start']], offset: 118 });
+  await pressButtons('VF');
+
+  await advanceToOffset(121);
+
+  expect(listRowTexts('event-row').slice(0, 2)).toEqual([
+    '02:00 CPR cycle 1 14:04:00',
+    '01:58 VF Undo 7',
+  ]);
+});
+
 test('keeps the screen awake only while the live screen is in view', async () => {
   const { screenWakeLock } = await renderLiveCode();
   expect(screenWakeLock.isHeld).toBe(true);

@@ -51,3 +51,18 @@ export const getImminentAlertKey = (record, epiIntervalSec, nowMs) =>
   listAlerts(record, epiIntervalSec, nowMs + FOREGROUND_LEAD_MS)
     .map(alert => alert.id)
     .join();
+
+/** Returns a value that changes whenever an event moves a deadline. */
+export const getAlertScheduleKey = (record, epiIntervalSec) => {
+  const state = replayEvents(record.events);
+  const cycleTimes = listCycleTimes(record.code, state, Infinity).slice(
+    0,
+    MAX_ALERT_COUNT,
+  );
+  return [
+    state.cycleCount,
+    cycleTimes[0],
+    cycleTimes.at(-1),
+    getEpiDeadlineMs(record, epiIntervalSec),
+  ].join();
+};

@@ -1,4 +1,3 @@
-import { listLogEntries } from './logEntries';
 import { replayEvents } from './replay';
 
 /** True when the record holds a time after `nowMs`: the clock has moved backward. */
@@ -7,5 +6,4 @@ export const isClockBehindRecord = ({ code, events }, nowMs) =>
     at => Date.parse(at) > nowMs,
   );
 
-export const hasClockChanged = events =>
-  listLogEntries(events).some(entry => entry.isClockChanged);
+export const hasClockChanged = events => replayEvents(events).hasClockChanged;

@@ -1,25 +1,20 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
-
 import { MAX_CODE_TEXT_LENGTH, MAX_EVENT_COUNT } from '../constants/limits';
+import { memoizeIncrementally } from '../utils/memoizeIncrementally';
 import { ValidationError } from './ValidationError';
 
-const sumTextLength = events => {
-  let textLength = 0;
-  for (const { label, detail, revisions } of events) {
-    textLength += label.length + detail.length;
-    if (revisions.length > 0) {
-      textLength += JSON.stringify(revisions).length;
-    }
-  }
-  return textLength;
-};
+const getTextLength = ({ label, detail, revisions }) =>
+  label.length +
+  detail.length +
+  (revisions.length > 0 ? JSON.stringify(revisions).length : 0);
+
+const sumTextLength = memoizeIncrementally(0, (textLength, addedEvents) =>
+  addedEvents.reduce((sum, event) => sum + getTextLength(event), textLength),
+);
 
 const TEXT_LIMIT_MESSAGE = 'This code is full: it cannot hold more text.';
 const COUNT_LIMIT_MESSAGE = `This code is full: it holds ${MAX_EVENT_COUNT} events.`;
 
-const hasTextCapacity = weakMapMemoize(
-  events => sumTextLength(events) < MAX_CODE_TEXT_LENGTH,
-);
+const hasTextCapacity = events => sumTextLength(events) < MAX_CODE_TEXT_LENGTH;
 
 /** Returns the message that says why no event can be added, or null. */
 export const findLimitMessage = events => {

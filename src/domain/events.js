@@ -58,6 +58,10 @@ export const getEventTime = ({ at, utcOffsetMin }) => ({
 
 export const isUserEvent = event => event.type !== 'cpr_cycle';
 
+/** True if `event` is stamped before the start or before its predecessor, at `previousAt`. */
+export const isAfterClockChange = (event, previousAt) =>
+  event.offsetMs < 0 || (previousAt !== null && event.at < previousAt);
+
 export const isMissingEnergy = event =>
   event.type === 'shock' && event.detail === '';
 

@@ -1,35 +1,31 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
-
 import { formatDate, formatShortClockTime } from '../utils/formatTime';
-import { formatEventClockTime } from './events';
-import { replayEvents } from './replay';
+import { memoizeIncrementally } from '../utils/memoizeIncrementally';
+import { formatEventClockTime, isAfterClockChange } from './events';
+
+const createLogEntry = (event, previousEntry) => ({
+  event,
+  isAfterCode:
+    previousEntry !== undefined &&
+    (previousEntry.isAfterCode || previousEntry.event.type === 'outcome'),
+  isClockChanged: isAfterClockChange(event, previousEntry?.event.at ?? null),
+});
 
 /**
  * Returns an entry for each event that is not voided, oldest first, with the
- * facts that depend on its neighbours. Screens and exports both list these.
+ * facts that depend on its predecessors. Screens and exports both list these.
  */
-export const listLogEntries = weakMapMemoize(events => {
-  const pauseMsByEventId = new Map(
-    replayEvents(events).pauses.map(pause => [pause.eventId, pause.durationMs]),
-  );
-  const entries = [];
-  let previousAt = '';
-  let isAfterCode = false;
-  for (const event of events) {
-    if (event.voided) {
-      continue;
+export const listLogEntries = memoizeIncrementally(
+  [],
+  (previousEntries, addedEvents) => {
+    const entries = previousEntries.slice();
+    for (const event of addedEvents) {
+      if (!event.voided) {
+        entries.push(createLogEntry(event, entries.at(-1)));
+      }
     }
-    entries.push({
-      event,
-      isAfterCode,
-      isClockChanged: event.offsetMs < 0 || event.at < previousAt,
-      pauseMs: pauseMsByEventId.get(event.id) ?? null,
-    });
-    previousAt = event.at;
-    isAfterCode ||= event.type === 'outcome';
-  }
-  return entries;
-});
+    return entries;
+  },
+);
 
 /** Formats `time` in the offset of `event`, with its date if the code started on another. */
 const formatEntryTime = (time, event, clock24h) => {

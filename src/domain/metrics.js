@@ -21,6 +21,13 @@ export const getCprFractionPercent = (events, endMs) => {
   return cprMs === 0 ? null : Math.round((100 * cprMs) / (cprMs + pauseMs));
 };
 
+/** Returns the duration of the pause that `event` began, or null until CPR resumes. */
+export const findPauseMs = (events, event) =>
+  event.type === 'cpr_pause'
+    ? (replayEvents(events).pauses.findLast(pause => pause.eventId === event.id)
+        ?.durationMs ?? null)
+    : null;
+
 const listOffsets = (events, type) =>
   filterEventsByType(events, type).map(event => Math.max(0, event.offsetMs));
 

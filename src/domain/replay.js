@@ -1,8 +1,7 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
-
 import { LONG_PAUSE_MS } from '../constants/limits';
+import { memoizeIncrementally } from '../utils/memoizeIncrementally';
 import { getDurationMs } from '../utils/time';
-import { isUserEvent } from './events';
+import { isAfterClockChange, isUserEvent } from './events';
 
 /** The phase that each transition event starts. A code begins in `waiting`. */
 export const PHASE_BY_EVENT_TYPE = {
@@ -40,6 +39,7 @@ export const createReplayState = () => ({
   lastEventAt: null,
   // The greatest `at` of any user event.
   lastActivityAt: '',
+  hasClockChanged: false,
 });
 
 const closePhase = (state, nextPhase, atMs) => {
@@ -108,6 +108,7 @@ export const replayEvent = (state, event) => {
   if (isUserEvent(event) && event.at > state.lastActivityAt) {
     state.lastActivityAt = event.at;
   }
+  state.hasClockChanged ||= isAfterClockChange(event, state.lastEventAt);
   state.lastEventAt = event.at;
   countEvent(state, event);
   if (isTransitionEvent(event)) {
@@ -118,12 +119,22 @@ export const replayEvent = (state, event) => {
   }
 };
 
-/**
- * Returns the read-only state after `events`. It is cached per array, so a
- * clock tick never iterates over the events.
- */
-export const replayEvents = weakMapMemoize(events => {
-  const state = createReplayState();
-  events.forEach(event => replayEvent(state, event));
-  return state;
+const copyReplayState = state => ({
+  ...state,
+  cprSegments: state.cprSegments.slice(),
+  pauses: state.pauses.slice(),
+  roscPeriods: state.roscPeriods.slice(),
 });
+
+/**
+ * Returns the read-only state after `events`. A clock tick replays no event, and
+ * a tap only the one that it appends.
+ */
+export const replayEvents = memoizeIncrementally(
+  createReplayState(),
+  (previousState, addedEvents) => {
+    const state = copyReplayState(previousState);
+    addedEvents.forEach(event => replayEvent(state, event));
+    return state;
+  },
+);

@@ -14,13 +14,16 @@ const findImpliedType = event => {
 };
 
 /**
- * Returns `{ type, event }` when the latest rhythm or shock, `event`, implies a
- * `rosc` or `rearrest` that is not logged. Otherwise returns null.
+ * Returns `{ suggestedType, sourceEventId }` when the latest rhythm or shock
+ * implies a `rosc` or `rearrest` that is not logged. Otherwise returns null.
  */
 export const findSuggestedTransition = events => {
   const event = events.findLast(
     ({ type, voided }) => !voided && RELEVANT_EVENT_TYPES.includes(type),
   );
-  const type = replayEvents(events).phase === 'rosc' ? 'rearrest' : 'rosc';
-  return event && findImpliedType(event) === type ? { type, event } : null;
+  const suggestedType =
+    replayEvents(events).phase === 'rosc' ? 'rearrest' : 'rosc';
+  return event && findImpliedType(event) === suggestedType
+    ? { suggestedType, sourceEventId: event.id }
+    : null;
 };

@@ -1,18 +1,12 @@
 import { useSelector } from 'react-redux';
 
 import { hasClockChanged, isClockBehindRecord } from '../domain/clockChange';
-import { undoEvent } from '../domain/commands/liveCommands';
 import { findLimitMessage } from '../domain/eventLimit';
 import { findSuggestedTransition } from '../domain/suggestions';
-import { findLastEnteredEvent, getUndoRemainingSec } from '../domain/undo';
 import { selectAreAlertsAllowed } from '../store/selectors';
-import { runCommand } from '../store/thunks/codeThunks';
-import { formatDuration } from '../utils/formatTime';
-import { useClockValue } from './useClockValue';
+import { useLiveValue } from './useLiveValue';
 import { useLogEvent } from './useLogEvent';
-import { useRunAction } from './useRunAction';
 import { useSoundNotice } from './useSoundNotice';
-import { useWindowLayout } from './useWindowLayout';
 
 const SUGGESTIONS = {
   rosc: {
@@ -41,35 +35,29 @@ const NO_ALERTS_NOTICE = {
 };
 
 const selectShowsNoAlertsNotice = state =>
-  // A short window has no room for both this and the visual pulse.
+  // A short window has no room for this beside a failure.
   !state.device.isAudioUnavailable &&
+  !state.storage.isWriteFailing &&
   state.device.notificationPermission !== null &&
   (!selectAreAlertsAllowed(state) || state.device.isAlertSchedulingFailing);
 
+const getRecordStatus = (record, nowMs) => ({
+  limitMessage: findLimitMessage(record.events),
+  isClockChanged:
+    hasClockChanged(record.events) || isClockBehindRecord(record, nowMs),
+  ...findSuggestedTransition(record.events),
+});
+
 /** Returns the most urgent notice of the live screen that is not dismissed, or null. */
-export const useLiveNotice = record => {
-  const { code, events } = record;
-  const runAction = useRunAction();
+export const useLiveNotice = () => {
   const logDraft = useLogEvent();
   const dismissedIds = useSelector(
     state => state.activeCode.dismissedNoticeIds,
   );
   const showsNoAlertsNotice = useSelector(selectShowsNoAlertsNotice);
-  const soundNotice = useSoundNotice(code);
-  const isClockBehind = useClockValue(nowMs =>
-    isClockBehindRecord(record, nowMs),
-  );
-  const { isCompact } = useWindowLayout();
-  const lastEnteredEvent = findLastEnteredEvent(record);
-  const canUndo = useClockValue(
-    nowMs =>
-      lastEnteredEvent !== null &&
-      getUndoRemainingSec(lastEnteredEvent, nowMs) > 0,
-  );
-  // A short feed has room for Undo or a notice, and Undo is the more urgent.
-  const isUndoPreferred = isCompact && canUndo;
-  const limitMessage = findLimitMessage(events);
-  const suggestion = findSuggestedTransition(events);
+  const soundNotice = useSoundNotice();
+  const { limitMessage, isClockChanged, suggestedType, sourceEventId } =
+    useLiveValue(getRecordStatus);
 
   const notices = [
     limitMessage && {
@@ -78,27 +66,14 @@ export const useLiveNotice = record => {
       message: `${limitMessage} End it and start another.`,
     },
     soundNotice,
-    // The row of a late entry, and its Undo, can be far down the feed.
-    canUndo &&
-      lastEnteredEvent.isBackdated && {
-        id: `added-${lastEnteredEvent.id}`,
-        variant: 'info',
-        icon: 'history',
-        message: `Added at ${formatDuration(lastEnteredEvent.offsetMs)}.`,
-        actionLabel: 'Undo',
-        onAction: () =>
-          runAction(
-            runCommand(code.id, undoEvent, { eventId: lastEnteredEvent.id }),
-          ),
-      },
-    suggestion && {
-      ...SUGGESTIONS[suggestion.type],
-      id: suggestion.event.id,
+    suggestedType && {
+      ...SUGGESTIONS[suggestedType],
+      id: sourceEventId,
       variant: 'info',
-      onAction: () => logDraft({ type: suggestion.type }, 'medium'),
+      onAction: () => logDraft({ type: suggestedType }, 'medium'),
     },
-    (isClockBehind || hasClockChanged(events)) && CLOCK_NOTICE,
-    showsNoAlertsNotice && !isUndoPreferred && NO_ALERTS_NOTICE,
+    isClockChanged && CLOCK_NOTICE,
+    showsNoAlertsNotice && NO_ALERTS_NOTICE,
   ];
   return (
     notices.find(notice => notice && !dismissedIds.includes(notice.id)) ?? null

@@ -8,6 +8,7 @@ import {
 } from '../store/selectors';
 import { noticeDismissed } from '../store/slices/activeCodeSlice';
 import { runCommand } from '../store/thunks/codeThunks';
+import { useActiveCodeField } from './useActiveCodeField';
 
 const SILENT_MODE_NOTICE = {
   id: 'silentMode',
@@ -26,28 +27,30 @@ const storeWarning = (codeId, silentModeWarning) =>
   runCommand(codeId, setSilentModeWarning, { silentModeWarning });
 
 /** Returns the notice that explains an inaudible metronome, or null. */
-export const useSoundNotice = code => {
+export const useSoundNotice = () => {
   const dispatch = useDispatch();
+  const codeId = useActiveCodeField('id');
+  const warningStatus = useActiveCodeField('silentModeWarning');
   const isRunning = useSelector(selectIsMetronomeRunning);
   const isMuted = useSelector(selectIsMetronomeMuted);
   const isVolumeZero = useSelector(
     state => state.device.soundState.isVolumeZero,
   );
-  const [wasWarnedBeforeMount] = useState(code.silentModeWarning !== 'pending');
+  const [wasWarnedBeforeMount] = useState(warningStatus !== 'pending');
   const isWarning = isRunning && isMuted && !wasWarnedBeforeMount;
 
   useEffect(() => {
     if (!isWarning) {
       return undefined;
     }
-    dispatch(storeWarning(code.id, 'shown'));
+    dispatch(storeWarning(codeId, 'shown'));
     return () => {
       dispatch(noticeDismissed(SILENT_MODE_NOTICE.id));
     };
-  }, [code.id, dispatch, isWarning]);
+  }, [codeId, dispatch, isWarning]);
 
   if (isWarning) {
-    const onAction = () => dispatch(storeWarning(code.id, 'overridden'));
+    const onAction = () => dispatch(storeWarning(codeId, 'overridden'));
     return { ...SILENT_MODE_NOTICE, onAction };
   }
   return isRunning && !isMuted && isVolumeZero ? ZERO_VOLUME_NOTICE : null;

@@ -1,11 +1,11 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 
 import RunningCodeBar from '../components/alerts/RunningCodeBar';
-import Notice from '../components/common/Notice';
 import Row from '../components/common/Row';
-import { CONTENT_COLUMN, SPACING } from '../config/theme';
+import SaveFailureNotice from '../components/common/SaveFailureNotice';
+import { CONTENT_COLUMN } from '../config/theme';
 import { MaxTextScaleContext } from '../context/MaxTextScaleContext';
 import { useAlertPresses } from '../hooks/useAlertPresses';
 import { selectActiveRecord } from '../store/selectors';
@@ -20,7 +20,6 @@ const TabBar = ({ state: { routes, index }, navigation, insets }) => {
   const record = useSelector(state =>
     isCodeTab ? null : selectActiveRecord(state),
   );
-  const isWriteFailing = useSelector(state => state.storage.isWriteFailing);
   useAlertPresses(navigation);
 
   const selectTab = route => {
@@ -37,11 +36,7 @@ const TabBar = ({ state: { routes, index }, navigation, insets }) => {
 
   return (
     <MaxTextScaleContext value={MAX_TEXT_SCALE}>
-      {isWriteFailing && (
-        <View style={[styles.notice, { backgroundColor: colors.background }]}>
-          <Notice message="Could not save — event kept in memory, retrying" />
-        </View>
-      )}
+      <SaveFailureNotice />
       {record && (
         <RunningCodeBar
           record={record}
@@ -65,9 +60,5 @@ const TabBar = ({ state: { routes, index }, navigation, insets }) => {
     </MaxTextScaleContext>
   );
 };
-
-const styles = StyleSheet.create({
-  notice: { paddingHorizontal: SPACING.md, paddingTop: 2, paddingBottom: 6 },
-});
 
 export default TabBar;

@@ -4,6 +4,7 @@ import { useTheme } from 'react-native-paper';
 import AppText from '../components/common/AppText';
 import Icon from '../components/common/Icon';
 import Touchable from '../components/common/Touchable';
+import { useWindowLayout } from '../hooks/useWindowLayout';
 
 const TAB_ICONS = {
   Code: 'heart-pulse',
@@ -14,6 +15,7 @@ const TAB_ICONS = {
 
 const TabButton = ({ name, isSelected, onPress }) => {
   const { colors } = useTheme();
+  const { isCompact } = useWindowLayout();
   const color = isSelected ? 'onHeader' : 'inactiveTab';
   const backgroundColor = isSelected ? colors.activeTab : colors.transparent;
 
@@ -25,7 +27,7 @@ const TabButton = ({ name, isSelected, onPress }) => {
       aria-selected={isSelected}
       repeatWindowMs={0}
       onPress={onPress}
-      style={styles.tab}
+      style={[styles.tab, isCompact && styles.compactTab]}
     >
       <View collapsable={false} style={[styles.indicator, { backgroundColor }]}>
         <Icon name={TAB_ICONS[name]} size={24} color={color} />
@@ -39,6 +41,7 @@ const TabButton = ({ name, isSelected, onPress }) => {
 
 const styles = StyleSheet.create({
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', height: 58 },
+  compactTab: { height: 52 },
   indicator: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,6 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { findLastEventByType } from '../domain/events';
 import { listItemsOfKind } from '../domain/lists';
 import { replayEvents } from '../domain/replay';
 
@@ -28,9 +27,6 @@ export const selectIsInRosc = state => {
   return record !== null && replayEvents(record.events).phase === 'rosc';
 };
 
-export const selectLatestRhythm = state =>
-  findLastEventByType(selectActiveRecord(state)?.events ?? [], 'rhythm')?.label;
-
 export const selectActiveCodeId = state => selectActiveCode(state)?.id ?? null;
 
 export const selectSavedCodes = state => state.logs.codes;
@@ -51,8 +47,10 @@ export const selectRecord = (state, codeId) =>
     ? selectActiveRecord(state)
     : selectSavedRecord(state, codeId);
 
+export const selectUnsavedIds = state => state.storage.unsavedIds;
+
 export const selectIsUnsaved = (state, id) =>
-  state.storage.unsavedIds.includes(id);
+  selectUnsavedIds(state).includes(id);
 
 /** ROSC silences the metronome and leaves its switch on, for a re-arrest. */
 export const selectIsMetronomeRunning = state =>
@@ -64,6 +62,3 @@ export const selectIsMetronomeMuted = state =>
 
 export const selectAreAlertsAllowed = state =>
   state.device.notificationPermission === 'granted';
-
-export const selectLastEnteredEventId = state =>
-  selectActiveCode(state)?.lastEnteredEventId;

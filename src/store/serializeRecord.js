@@ -1,19 +1,20 @@
+import { memoizeIncrementally } from '../utils/memoizeIncrementally';
 import { getCodeKey, getEventsKey } from './storageKeys';
 
-// Events are immutable, so a tap serializes only the one that it added.
-const jsonByEvent = new WeakMap();
+const EMPTY_ARRAY_JSON = '[]';
 
-const serializeEvent = event => {
-  let json = jsonByEvent.get(event);
-  if (json === undefined) {
-    json = JSON.stringify(event);
-    jsonByEvent.set(event, json);
-  }
-  return json;
-};
+const concatJsonArrays = (leftJson, rightJson) =>
+  leftJson === EMPTY_ARRAY_JSON
+    ? rightJson
+    : `${leftJson.slice(0, -1)},${rightJson.slice(1)}`;
+
+const serializeEvents = memoizeIncrementally(
+  EMPTY_ARRAY_JSON,
+  (json, addedEvents) => concatJsonArrays(json, JSON.stringify(addedEvents)),
+);
 
 /** Returns the storage entries of a record. */
 export const serializeRecord = ({ code, events }) => ({
   [getCodeKey(code.id)]: JSON.stringify(code),
-  [getEventsKey(code.id)]: `[${events.map(serializeEvent).join()}]`,
+  [getEventsKey(code.id)]: serializeEvents(events),
 });

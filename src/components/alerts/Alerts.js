@@ -1,25 +1,37 @@
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { useServices } from '../../context/ServicesContext';
+import { getAlertScheduleKey } from '../../domain/alertSchedule';
 import { useIsForeground } from '../../hooks/useIsForeground';
-import { selectActiveRecord, selectSettings } from '../../store/selectors';
+import {
+  selectActiveCodeId,
+  selectActiveRecord,
+  selectSettings,
+} from '../../store/selectors';
 import {
   readNotificationPermission,
   reconcileAlerts,
 } from '../../store/thunks/alertThunks';
 import ForegroundAlerts from './ForegroundAlerts';
 
+const selectScheduleKey = state => {
+  const record = selectActiveRecord(state);
+  return (
+    record && getAlertScheduleKey(record, selectSettings(state).epiIntervalSec)
+  );
+};
+
 /** Keeps the notifications scheduled, and runs the on-screen alerts of a live code. */
 const Alerts = () => {
   const dispatch = useDispatch();
   const { notificationScheduler } = useServices();
   const isForeground = useIsForeground();
-  const record = useSelector(selectActiveRecord);
+  const codeId = useSelector(selectActiveCodeId);
+  const scheduleKey = useDeferredValue(useSelector(selectScheduleKey));
   const settings = useSelector(selectSettings);
   const isRecovered = useSelector(state => state.activeCode.isRecovered);
   const permission = useSelector(state => state.device.notificationPermission);
-  const codeId = record?.code.id;
 
   useEffect(() => {
     if (isForeground) {
@@ -33,12 +45,12 @@ const Alerts = () => {
       // A recovered code has no on-screen alerts until it is resumed.
       dispatch(reconcileAlerts(isForeground && !isRecovered));
     }
-  }, [dispatch, isForeground, isRecovered, permission, record, settings]);
+  }, [dispatch, isForeground, isRecovered, permission, scheduleKey, settings]);
 
-  return record !== null && !isRecovered ? (
+  return codeId !== null && !isRecovered ? (
     <ForegroundAlerts
       key={codeId}
-      record={record}
+      codeId={codeId}
       isForeground={isForeground}
     />
   ) : null;

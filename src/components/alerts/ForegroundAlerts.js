@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -6,31 +6,31 @@ import { useServices } from '../../context/ServicesContext';
 import { getImminentAlertKey } from '../../domain/alertSchedule';
 import { logDueCycles } from '../../domain/commands/liveCommands';
 import { getCprTimer, getEpiTimer, hasDueCycle } from '../../domain/timers';
-import { useClockValue } from '../../hooks/useClockValue';
+import { useLiveValue } from '../../hooks/useLiveValue';
 import { selectSettings } from '../../store/selectors';
 import { reconcileAlerts } from '../../store/thunks/alertThunks';
 import { runCommand } from '../../store/thunks/codeThunks';
 import { joinParts } from '../../utils/formatText';
 
 /** Logs due cycles, and vibrates and announces once for each alarm. Renders nothing. */
-const ForegroundAlerts = ({ record, isForeground }) => {
+const ForegroundAlerts = ({ codeId, isForeground }) => {
   const dispatch = useDispatch();
   const { hapticFeedback } = useServices();
   const { epiIntervalSec, vibrate } = useSelector(selectSettings);
   const previousAlarmsRef = useRef({});
-  const { isCycleDue, cprAlarmAtMs, isEpiDue, imminentAlertKey } =
-    useClockValue(nowMs => ({
-      isCycleDue: hasDueCycle(record, nowMs),
+  const { recordWithDueCycle, cprAlarmAtMs, isEpiDue, imminentAlertKey } =
+    useLiveValue((record, nowMs) => ({
+      recordWithDueCycle: hasDueCycle(record, nowMs) ? record : null,
       cprAlarmAtMs: getCprTimer(record, nowMs).alarmAtMs,
       isEpiDue: getEpiTimer(record, epiIntervalSec, nowMs).alarmAtMs !== null,
       imminentAlertKey: getImminentAlertKey(record, epiIntervalSec, nowMs),
     }));
 
   useEffect(() => {
-    if (isCycleDue) {
-      dispatch(runCommand(record.code.id, logDueCycles));
+    if (recordWithDueCycle !== null) {
+      dispatch(runCommand(codeId, logDueCycles));
     }
-  }, [dispatch, isCycleDue, record]);
+  }, [codeId, dispatch, recordWithDueCycle]);
 
   // Cancels the notification of an alert that the screen is about to raise.
   useEffect(() => {
@@ -67,4 +67,4 @@ const ForegroundAlerts = ({ record, isForeground }) => {
   return null;
 };
 
-export default ForegroundAlerts;
+export default memo(ForegroundAlerts);

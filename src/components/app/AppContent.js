@@ -4,6 +4,7 @@ import Alerts from '../alerts/Alerts';
 import Metronome from '../metronome/Metronome';
 import ErrorBoundary from './ErrorBoundary';
 import LaunchView from './LaunchView';
+import RecordTicker from './RecordTicker';
 
 /** Shows `children` once launched, beside the parts that run on every screen. */
 const AppContent = ({ children }) => {
@@ -14,6 +15,7 @@ const AppContent = ({ children }) => {
   }
   return (
     <>
+      <RecordTicker />
       <Metronome />
       <Alerts />
       {/* The metronome and the alerts continue if a screen fails. */}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
 
@@ -7,15 +8,21 @@ import AppText from '../common/AppText';
 import Button from '../common/Button';
 import Row from '../common/Row';
 
+export const EventListTitle = memo(function EventListTitle() {
+  return (
+    <AppText role="heading" variant="title" style={styles.title}>
+      Events
+    </AppText>
+  );
+});
+
 /** Each of `actions` is `{ label, icon, dialog }`. */
-const EventListHeader = ({ actions }) => {
+const EventListHeader = ({ title = <EventListTitle />, actions }) => {
   const openDialog = useOpenDialog();
   return (
     <>
       <Row gap={0} style={styles.row}>
-        <AppText role="heading" variant="title" style={styles.title}>
-          Events
-        </AppText>
+        {title}
         {actions.map(({ label, icon, dialog }) => (
           <Button
             key={label}
@@ -34,8 +41,8 @@ const EventListHeader = ({ actions }) => {
 };
 
 const styles = StyleSheet.create({
-  row: { minHeight: 48, paddingLeft: SPACING.md, paddingRight: 6 },
-  title: { flexGrow: 1 },
+  row: { minHeight: 48, paddingRight: 6 },
+  title: { flexGrow: 1, paddingLeft: SPACING.md },
   action: { flexShrink: 1, paddingHorizontal: 6 },
 });
 

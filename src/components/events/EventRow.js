@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
 
 import { EVENT_APPEARANCE } from '../../config/eventAppearance';
 import { SPACING } from '../../config/theme';
@@ -7,7 +6,6 @@ import { useOpenDialog } from '../../context/DialogContext';
 import { isUserEvent } from '../../domain/events';
 import { listEntryFlags } from '../../domain/logEntries';
 import { useFillStyle } from '../../hooks/useFillStyle';
-import { selectClock24h, selectIsUnsaved } from '../../store/selectors';
 import { capitalizeText, joinParts } from '../../utils/formatText';
 import { formatDuration, formatSeconds } from '../../utils/formatTime';
 import AppText from '../common/AppText';
@@ -16,13 +14,17 @@ import Touchable from '../common/Touchable';
 import CodeTimeSheet from '../corrections/CodeTimeSheet';
 import CorrectEventSheet from '../corrections/CorrectEventSheet';
 
-export const MIN_ROW_HEIGHT = 52;
+export const MIN_ROW_HEIGHT = 50;
 const MAX_INLINE_DETAIL_LENGTH = 12;
 
-const EventDescription = ({ entry }) => {
-  const { event, pauseMs } = entry;
-  const clock24h = useSelector(selectClock24h);
-  const isUnsaved = useSelector(state => selectIsUnsaved(state, event.id));
+const EventDescription = ({
+  entry,
+  pauseMs,
+  isUnsaved,
+  clock24h,
+  labelLineCount,
+}) => {
+  const { event } = entry;
   const detail = joinParts(
     [pauseMs !== null && formatSeconds(pauseMs), event.detail],
     ' · ',
@@ -34,6 +36,7 @@ const EventDescription = ({ entry }) => {
     <View style={styles.description}>
       <AppText
         weight={EVENT_APPEARANCE[event.type].isRoutine ? 'regular' : 'semiBold'}
+        numberOfLines={labelLineCount}
         style={styles.label}
       >
         {event.label}
@@ -53,7 +56,13 @@ const EventDescription = ({ entry }) => {
 };
 
 /** One log entry. Pressing it corrects the event. `controls` are buttons beside it. */
-const EventRow = ({ entry, trailingText, controls, isReadOnly = false }) => {
+const EventRow = ({
+  entry,
+  trailingText,
+  controls,
+  isReadOnly = false,
+  ...descriptionProps
+}) => {
   const fillStyle = useFillStyle('surface', 'divider');
   const openDialog = useOpenDialog();
   const { event } = entry;
@@ -74,7 +83,7 @@ const EventRow = ({ entry, trailingText, controls, isReadOnly = false }) => {
         {formatDuration(event.offsetMs)}
       </AppText>
       <Icon name={icon} color={color} />
-      <EventDescription entry={entry} />
+      <EventDescription entry={entry} {...descriptionProps} />
       {trailingText}
     </>
   );

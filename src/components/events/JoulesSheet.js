@@ -43,7 +43,7 @@ const JoulesSheet = ({ event }) => {
     typedText ?? stripJoulesUnit(lastEnergy),
     parseJoules,
   );
-  const undoSec = useClockValue(nowMs => getUndoRemainingSec(event, nowMs));
+  const canUndo = useClockValue(nowMs => getUndoRemainingSec(event, nowMs) > 0);
 
   const changeText = text => {
     field.changeText(text);
@@ -69,10 +69,10 @@ const JoulesSheet = ({ event }) => {
       title={`Shock logged at ${formatDuration(event.offsetMs)}`}
       subtitle="How many joules?"
       headerAction={
-        undoSec > 0 ? (
+        canUndo ? (
           <UndoButton
             event={event}
-            remainingSec={undoSec}
+
             onUndone={closeDialog}
           />
         ) : null

@@ -1,17 +1,16 @@
-import { undoEvent } from '../../domain/commands/liveCommands';
-import { useRunAction } from '../../hooks/useRunAction';
-import { runCommand } from '../../store/thunks/codeThunks';
+import { useUndo } from '../../hooks/useUndo';
 import Button from '../common/Button';
 
-const UndoButton = ({ event, remainingSec, onUndone, style }) => {
-  const runAction = useRunAction();
+/** Counts down the undo window of `event`, and renders nothing after it. */
+const UndoButton = ({ event, onUndone, style }) => {
+  const { remainingSec, runUndo } = useUndo(event);
 
   const handlePress = async () => {
-    await runAction(runCommand(event.codeId, undoEvent, { eventId: event.id }));
+    await runUndo();
     onUndone?.();
   };
 
-  return (
+  return remainingSec === 0 ? null : (
     <Button
       label={`Undo ${remainingSec}`}
       icon="undo-variant"

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 
 import { replayEvents } from '../../domain/replay';
-import { useLiveValue } from '../../hooks/useClockValue';
+import { useLiveValue } from '../../hooks/useLiveValue';
 import { useLogEvent } from '../../hooks/useLogEvent';
 import { REPEAT_WINDOW_MS } from '../../utils/pressFilter';
 import StackedButton from '../common/StackedButton';

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { TIMER_TONES } from '../../config/timerTones';
 import { getCprTimer } from '../../domain/timers';
-import { useLiveValue } from '../../hooks/useClockValue';
+import { useLiveValue } from '../../hooks/useLiveValue';
 import { formatDuration } from '../../utils/formatTime';
 import AppText from '../common/AppText';
 import Row from '../common/Row';

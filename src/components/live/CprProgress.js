@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '../../config/theme';
 import { getCprFractionPercent } from '../../domain/metrics';
 import { getCprTimer } from '../../domain/timers';
-import { useLiveValue } from '../../hooks/useClockValue';
+import { useLiveValue } from '../../hooks/useLiveValue';
 import { formatOptional, formatPercent } from '../../utils/formatText';
 import AppText from '../common/AppText';
 import ProgressBar from '../common/ProgressBar';

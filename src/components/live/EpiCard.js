@@ -2,7 +2,7 @@ import { useSelector } from 'react-redux';
 
 import { logEpinephrine } from '../../domain/commands/liveCommands';
 import { getEpiTimer } from '../../domain/timers';
-import { useLiveValue } from '../../hooks/useClockValue';
+import { useLiveValue } from '../../hooks/useLiveValue';
 import { useRunAction } from '../../hooks/useRunAction';
 import { selectSettings } from '../../store/selectors';
 import { runCommand } from '../../store/thunks/codeThunks';

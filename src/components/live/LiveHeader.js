@@ -17,7 +17,7 @@ import CodeTimeSheet from '../corrections/CodeTimeSheet';
 import DiscardSheet from '../lifecycle/DiscardSheet';
 import EndCodeSheet from '../lifecycle/EndCodeSheet';
 import MetronomeToggle from '../metronome/MetronomeToggle';
-import { TimeSinceFigure } from './CodeFigures';
+import TimeSinceText from './TimeSinceText';
 
 const LiveHeader = ({ codeId, sizes }) => {
   const startedAt = useActiveCodeField('startedAt');
@@ -42,7 +42,7 @@ const LiveHeader = ({ codeId, sizes }) => {
           }
           style={styles.clock}
         >
-          <TimeSinceFigure
+          <TimeSinceText
             testID="elapsed-time"
             field="startedAt"
             color="onHeader"

@@ -1,11 +1,13 @@
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { RADIUS } from '../../config/theme';
 import { useOpenDialog } from '../../context/DialogContext';
+import { findLastEventByType } from '../../domain/events';
+import { useLiveValue } from '../../hooks/useLiveValue';
 import { useLogEvent } from '../../hooks/useLogEvent';
-import { selectLatestRhythm, selectVisibleItems } from '../../store/selectors';
+import { selectVisibleItems } from '../../store/selectors';
 import Chip from '../common/Chip';
 import Row from '../common/Row';
 import PickerSheet from '../pickers/PickerSheet';
@@ -52,7 +54,9 @@ const PickerChip = memo(function PickerChip({ height }) {
 });
 
 const RhythmRow = ({ sizes }) => {
-  const latestRhythm = useDeferredValue(useSelector(selectLatestRhythm));
+  const latestRhythm = useLiveValue(
+    ({ events }) => findLastEventByType(events, 'rhythm')?.label,
+  );
   const names = useSelector(state => selectVisibleItems(state, 'rhythm'))
     .slice(0, CHIP_COUNT)
     .map(item => item.name);

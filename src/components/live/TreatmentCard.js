@@ -1,11 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
 import { TIMER_TONES } from '../../config/timerTones';
+import { useLiveValue } from '../../hooks/useLiveValue';
+import AppText from '../common/AppText';
 import Row from '../common/Row';
-import { CountFigure, TimeSinceFigure } from './CodeFigures';
 import TimerCard from './TimerCard';
 import TimerLabel from './TimerLabel';
 import { LEVEL_ICONS } from './timerStatus';
+import TimeSinceText from './TimeSinceText';
 
 const TREATMENTS = {
   shock: {
@@ -14,6 +16,15 @@ const TREATMENTS = {
     countLabel: 'Shocks',
   },
   epi: { timeField: 'lastEpiAt', countField: 'epiCount', countLabel: 'Doses' },
+};
+
+const CountText = ({ field, ...textProps }) => {
+  const count = useLiveValue(({ code }) => code[field]);
+  return (
+    <AppText variant="timer" {...textProps}>
+      {count}
+    </AppText>
+  );
 };
 
 /** The time since the last shock or dose and their count, above the button in `children`. */
@@ -42,7 +53,7 @@ const TreatmentCard = ({
             icon={LEVEL_ICONS[level]}
             color={tone.label}
           />
-          <TimeSinceFigure
+          <TimeSinceText
             testID={`time-since-${type}`}
             field={timeField}
             size={size}
@@ -51,7 +62,7 @@ const TreatmentCard = ({
         </View>
         <View accessible style={styles.count}>
           <TimerLabel text={countLabel} color={tone.label} />
-          <CountFigure
+          <CountText
             testID={`${type}-count`}
             field={countField}
             size={size}

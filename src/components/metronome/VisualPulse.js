@@ -30,10 +30,12 @@ const VisualPulse = ({ height }) => {
 const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
+    flexShrink: 1,
+    minHeight: 26,
     overflow: 'hidden',
     borderRadius: RADIUS.control,
   },
-  message: { alignSelf: 'center', width: 120, paddingHorizontal: SPACING.md },
+  message: { alignSelf: 'center', paddingHorizontal: SPACING.sm },
   flash: { flex: 1 },
 });
 

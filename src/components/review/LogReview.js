@@ -1,11 +1,14 @@
 import { memo } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
+import { useSelector } from 'react-redux';
 
 import { RADIUS, SPACING } from '../../config/theme';
 import { MaxTextScaleContext } from '../../context/MaxTextScaleContext';
 import { isMissingEnergy } from '../../domain/events';
 import { listLogEntries } from '../../domain/logEntries';
+import { findPauseMs } from '../../domain/metrics';
+import { selectClock24h, selectUnsavedIds } from '../../store/selectors';
 import AppText from '../common/AppText';
 import EarlierEventSheet from '../corrections/EarlierEventSheet';
 import EventClockTime from '../events/EventClockTime';
@@ -20,7 +23,8 @@ import TimelineCard from './TimelineCard';
 // Figures stand in three columns, and each event row has four.
 const MAX_TEXT_SCALE = 1.3;
 
-const ReviewRow = memo(function ReviewRow({ entry, isReadOnly }) {
+const ReviewRow = memo(function ReviewRow(rowProps) {
+  const { entry, isReadOnly, clock24h } = rowProps;
   const trailingText = (
     <View>
       {!isReadOnly && isMissingEnergy(entry.event) && (
@@ -28,20 +32,16 @@ const ReviewRow = memo(function ReviewRow({ entry, isReadOnly }) {
           Add joules
         </AppText>
       )}
-      <EventClockTime event={entry.event} />
+      <EventClockTime event={entry.event} clock24h={clock24h} />
     </View>
   );
-  return (
-    <EventRow
-      entry={entry}
-      trailingText={trailingText}
-      isReadOnly={isReadOnly}
-    />
-  );
+  return <EventRow {...rowProps} trailingText={trailingText} />;
 });
 
 const LogReview = ({ record }) => {
   const { colors } = useTheme();
+  const clock24h = useSelector(selectClock24h);
+  const unsavedIds = useSelector(selectUnsavedIds);
   const codeId = record.code.id;
   // An unfinished log is corrected after it is ended or resumed.
   const isReadOnly = record.code.status !== 'saved';
@@ -73,7 +73,13 @@ const LogReview = ({ record }) => {
         data={listLogEntries(record.events)}
         keyExtractor={entry => entry.event.id}
         renderItem={({ item }) => (
-          <ReviewRow entry={item} isReadOnly={isReadOnly} />
+          <ReviewRow
+            entry={item}
+            pauseMs={findPauseMs(record.events, item.event)}
+            isUnsaved={unsavedIds.includes(item.event.id)}
+            clock24h={clock24h}
+            isReadOnly={isReadOnly}
+          />
         )}
         ListHeaderComponent={header}
         ListFooterComponent={<View style={[styles.listBottom, surfaceStyle]} />}

@@ -3,7 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import RecoveryBanner from '../../components/idle/RecoveryBanner';
 import { isCodeStale } from '../../domain/staleCode';
-import { useLiveValue } from '../../hooks/useClockValue';
+import { useLiveValue } from '../../hooks/useLiveValue';
 import { selectActiveCodeId } from '../../store/selectors';
 import { metronomeSwitched } from '../../store/slices/activeCodeSlice';
 import IdleScreen from './IdleScreen';

@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import Row from '../../components/common/Row';
+import EventFeed from '../../components/feed/EventFeed';
 import ActionRow from '../../components/live/ActionRow';
 import CprCard from '../../components/live/CprCard';
 import EpiCard from '../../components/live/EpiCard';
-import EventFeed from '../../components/live/EventFeed';
 import LiveHeader from '../../components/live/LiveHeader';
 import LiveNotices from '../../components/live/LiveNotices';
 import RhythmRow from '../../components/live/RhythmRow';

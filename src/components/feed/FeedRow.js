@@ -1,0 +1,69 @@
+import { memo, useContext } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { FeedContext } from '../../context/FeedContext';
+import { isMissingEnergy } from '../../domain/events';
+import Button from '../common/Button';
+import EventClockTime from '../events/EventClockTime';
+import EventRow from '../events/EventRow';
+import UndoButton from '../events/UndoButton';
+import { useOpenJoulesSheet } from '../events/useOpenJoulesSheet';
+
+/** Returns what the end of a row shows: nothing in the first render of a new row. */
+const useRowControls = event => {
+  const { events, promptEventId, rowUndoEvent } = useContext(FeedContext);
+  if (!events.includes(event)) {
+    return {};
+  }
+  const hasUndo = event === rowUndoEvent;
+  const hasAddEnergy = isMissingEnergy(event) && event.id !== promptEventId;
+  return { hasUndo, hasAddEnergy, hasClockTime: !hasUndo && !hasAddEnergy };
+};
+
+const RowClockTime = ({ event, clock24h }) =>
+  useRowControls(event).hasClockTime ? (
+    <EventClockTime event={event} clock24h={clock24h} />
+  ) : null;
+
+const AddEnergyButton = ({ event }) => {
+  const openJoulesSheet = useOpenJoulesSheet();
+  return (
+    <Button
+      label="Add joules"
+      variant="text"
+      isSmall
+      onPress={() => openJoulesSheet(event)}
+    />
+  );
+};
+
+const RowButtons = ({ event }) => {
+  const { hasUndo, hasAddEnergy } = useRowControls(event);
+  return (
+    <>
+      {hasAddEnergy && <AddEnergyButton event={event} />}
+      {hasUndo && <UndoButton event={event} style={styles.undo} />}
+    </>
+  );
+};
+
+// Only the two small parts read the context, so moving Undo renders no row.
+const FeedRow = ({ pauseMs, isUnsaved, clock24h, ...entry }) => (
+  <EventRow
+    entry={entry}
+    pauseMs={pauseMs}
+    isUnsaved={isUnsaved}
+    clock24h={clock24h}
+    labelLineCount={2}
+    trailingText={<RowClockTime event={entry.event} clock24h={clock24h} />}
+    controls={<RowButtons event={entry.event} />}
+  />
+);
+
+const styles = StyleSheet.create({
+  // Stays in view when a tall row is cut off by a short feed.
+  undo: { alignSelf: 'flex-start', marginTop: 1 },
+});
+
+// An entry is spread into props, so that an unchanged row is shallowly equal.
+export default memo(FeedRow);

@@ -1,0 +1,4 @@
+import { createContext } from 'react';
+
+/** Provided by `FeedProvider`. */
+export const FeedContext = createContext(null);
