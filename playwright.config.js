@@ -30,8 +30,8 @@ module.exports = defineConfig({
     {
       name: 'bench',
       testDir: 'bench',
-      testMatch: ['screens.js', 'memory.js'],
-      timeout: 240_000,
+      testMatch: ['taps.js', 'screens.js', 'memory.js', 'idleTimers.js'],
+      timeout: 600_000,
     },
     { name: 'screenshots', testMatch: 'captureScreenshots.js' },
   ],
