@@ -53,6 +53,17 @@ describe('Lists', () => {
     expect(listRowTexts('list-item-row').slice(0, 3)).toEqual(expectedNames);
   });
 
+  test('keeps typed text when another list is selected', async () => {
+    await renderTab('lists');
+    typeText('Naloxone', 'list-item-input');
+
+    await pressElement(screen.getByRole('radio', { name: 'Medications' }));
+
+    expect(screen.getByTestId('list-item-input')).toHaveDisplayValue(
+      'Naloxone',
+    );
+  });
+
   test('a hidden rhythm gives its one-tap chip to the next one', async () => {
     await renderLiveCode();
     await openTab('lists');

@@ -1,14 +1,12 @@
 import { MAX_NAME_LENGTH } from '../../constants/limits';
 import { addItem } from '../../domain/commands/listCommands';
 import { useRunAction } from '../../hooks/useRunAction';
-import { useTextField } from '../../hooks/useTextField';
 import { updateLists } from '../../store/thunks/preferenceThunks';
 import Button from '../common/Button';
 import TextField from '../common/TextField';
 
-const AddItemField = ({ kind }) => {
+const AddItemField = ({ kind, field }) => {
   const runAction = useRunAction();
-  const field = useTextField('');
 
   const saveItem = async () => {
     const { error } = await runAction(

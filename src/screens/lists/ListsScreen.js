@@ -7,9 +7,17 @@ import AddItemField from '../../components/lists/AddItemField';
 import ItemList from '../../components/lists/ItemList';
 import { SPACING } from '../../config/theme';
 import { LIST_KIND_LABELS } from '../../constants/listKindLabels';
+import { useTextField } from '../../hooks/useTextField';
 
 const ListsScreen = ({ route, navigation }) => {
   const { kind } = route.params;
+  const nameField = useTextField('');
+
+  const selectKind = nextKind => {
+    nameField.setError(null);
+    navigation.setParams({ kind: nextKind });
+  };
+
   return (
     <Screen title="Lists" subtitle="What you can pick during a code">
       <View style={styles.controls}>
@@ -19,9 +27,9 @@ const ListsScreen = ({ route, navigation }) => {
           labelsByValue={LIST_KIND_LABELS}
           value={kind}
           isStretched
-          onChange={nextKind => navigation.setParams({ kind: nextKind })}
+          onChange={selectKind}
         />
-        <AddItemField key={kind} kind={kind} />
+        <AddItemField kind={kind} field={nameField} />
       </View>
       <ItemList key={kind} kind={kind} />
     </Screen>
