@@ -44,14 +44,22 @@ const listControls = page => [
 const listControlBoxes = page =>
   Promise.all(listControls(page).map(control => control.boundingBox()));
 
-for (const variantName of [
-  '360x640-light',
-  '360x640-largest-light',
-  '390x844-light',
-  '820x1180-light',
-]) {
-  const variant = VARIANTS[variantName];
+const buildTabletVariant = (width, height) => ({
+  ...VARIANTS['820x1180-light'],
+  viewport: { width, height },
+  settings: { textScale: 1.3 },
+});
 
+const LAYOUT_VARIANTS = {
+  'small phone': VARIANTS['360x640-light'],
+  'small phone, largest text': VARIANTS['360x640-largest-light'],
+  phone: VARIANTS['390x844-light'],
+  tablet: VARIANTS['820x1180-light'],
+  'smallest portrait tablet': buildTabletVariant(700, 1014),
+  'smallest landscape tablet': buildTabletVariant(900, 744),
+};
+
+for (const [variantName, variant] of Object.entries(LAYOUT_VARIANTS)) {
   test(`${variantName}: every control is fully visible without scrolling`, async ({
     page,
   }) => {

@@ -87,7 +87,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: RADIUS.sheet,
     boxShadow: SHEET_SHADOW,
   },
-  besideControls: { alignSelf: 'flex-end', maxWidth: 380 },
+  besideControls: { alignSelf: 'flex-end', maxWidth: 356 },
 });
 
 export default SheetModal;

@@ -46,6 +46,7 @@ const ActionRow = ({ codeId, sizes }) => {
           background="surface"
           color="text"
           iconColor="primary"
+          iconSize={sizes.iconSize}
           fontSize={sizes.actionFontSize}
           style={[styles.button, { height: sizes.actionHeight }]}
           {...action}

@@ -22,6 +22,8 @@ const RestartButton = memo(function RestartButton({ disabled, tone, sizes }) {
     <StackedButton
       icon="restart"
       label="Restart"
+      iconSize={sizes.iconSize}
+      fontSize={sizes.labelFontSize - 1}
       accessibilityHint="Begins a new CPR cycle"
       color={tone.accent}
       background={tone.control}
@@ -49,7 +51,7 @@ const CprButtons = ({ tone, sizes }) => {
       )}
       <StackedButton
         icon={icon}
-        iconSize={30}
+        iconSize={sizes.iconSize + 8}
         label={label}
         fontSize={sizes.buttonFontSize}
         color={tone.onAccent}

@@ -50,9 +50,13 @@ const CprCard = ({ sizes }) => {
       <Row gap={6} style={styles.main}>
         <View
           accessible
-          style={[styles.timer, { minWidth: sizes.cprTimerMinWidth }]}
+          style={[styles.timer, sizes.isStacked && styles.stackedTimer]}
         >
-          <CprStatus icon={TONE_ICONS[toneName]} color={tone.label} />
+          <CprStatus
+            icon={TONE_ICONS[toneName]}
+            color={tone.label}
+            size={sizes.labelFontSize}
+          />
           <CprTime size={sizes.cprFontSize} color={tone.text} />
         </View>
         <CprButtons tone={tone} sizes={sizes} />
@@ -65,6 +69,7 @@ const CprCard = ({ sizes }) => {
 const styles = StyleSheet.create({
   main: { flexWrap: 'wrap', justifyContent: 'flex-end' },
   timer: { flex: 1 },
+  stackedTimer: { minWidth: '100%' },
   time: { letterSpacing: -1 },
 });
 

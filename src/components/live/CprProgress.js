@@ -34,8 +34,18 @@ const CprProgress = ({ tone, sizes }) => {
           style={styles.bar}
         />
       )}
-      <AppText variant="label" color={tone.label} style={styles.counts}>
-        <AppText testID="cpr-cycle-count" variant="label" color={tone.label}>
+      <AppText
+        variant="label"
+        size={sizes.labelFontSize}
+        color={tone.label}
+        style={styles.counts}
+      >
+        <AppText
+          testID="cpr-cycle-count"
+          variant="label"
+          size={sizes.labelFontSize}
+          color={tone.label}
+        >
           {cycleCount}
         </AppText>
         {` ${cycleCount === 1 ? 'cycle' : 'cycles'} · CCF ${formatOptional(fractionPercent, formatPercent)}`}

@@ -6,13 +6,20 @@ const TimerCard = ({ tone, sizes, style, ...cardProps }) => (
   <Card
     background={tone.background}
     border={tone.border}
-    style={[styles.card, { paddingVertical: sizes.cardPadding }, style]}
+    style={[
+      styles.card,
+      {
+        paddingVertical: sizes.cardPadding,
+        paddingHorizontal: sizes.cardSidePadding,
+      },
+      style,
+    ]}
     {...cardProps}
   />
 );
 
 const styles = StyleSheet.create({
-  card: { gap: 2, paddingHorizontal: 8 },
+  card: { gap: 2 },
 });
 
 export default TimerCard;

@@ -4,10 +4,16 @@ import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 import Row from '../common/Row';
 
-const TimerLabel = ({ text, icon, color }) => (
-  <Row gap={2} style={styles.row}>
-    {icon !== undefined && <Icon name={icon} size={14} color={color} />}
-    <AppText variant="label" color={color} numberOfLines={1} style={styles.row}>
+const TimerLabel = ({ text, icon, color, size }) => (
+  <Row gap={3} style={styles.row}>
+    {icon !== undefined && <Icon name={icon} size={size + 1} color={color} />}
+    <AppText
+      variant="label"
+      size={size}
+      color={color}
+      numberOfLines={1}
+      style={styles.row}
+    >
       {text}
     </AppText>
   </Row>

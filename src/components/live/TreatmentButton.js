@@ -24,7 +24,7 @@ const TreatmentButton = ({
     style={[styles.button, { height: sizes.treatmentButtonHeight }]}
   >
     <Row gap={SPACING.xs}>
-      <Icon name={icon} size={22} color={color} />
+      <Icon name={icon} size={sizes.iconSize} color={color} />
       <AppText variant="title" size={sizes.buttonFontSize} color={color}>
         {label}
       </AppText>

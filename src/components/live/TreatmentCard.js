@@ -44,7 +44,10 @@ const TreatmentCard = ({
       testID={`${type}-card`}
       tone={tone}
       sizes={sizes}
-      style={styles.card}
+      style={[
+        !sizes.isStacked && styles.halfWidth,
+        { paddingBottom: sizes.cardSidePadding },
+      ]}
     >
       <Row gap={0}>
         <View accessible style={styles.timer}>
@@ -52,6 +55,7 @@ const TreatmentCard = ({
             text={timerLabel}
             icon={LEVEL_ICONS[level]}
             color={tone.label}
+            size={sizes.labelFontSize}
           />
           <TimeSinceText
             testID={`time-since-${type}`}
@@ -61,7 +65,11 @@ const TreatmentCard = ({
           />
         </View>
         <View accessible style={styles.count}>
-          <TimerLabel text={countLabel} color={tone.label} />
+          <TimerLabel
+            text={countLabel}
+            color={tone.label}
+            size={sizes.labelFontSize}
+          />
           <CountText
             testID={`${type}-count`}
             field={countField}
@@ -76,7 +84,7 @@ const TreatmentCard = ({
 };
 
 const styles = StyleSheet.create({
-  card: { flex: 1, paddingBottom: 8 },
+  halfWidth: { flex: 1 },
   timer: { flex: 1 },
   count: { alignItems: 'flex-end' },
 });

@@ -3,7 +3,6 @@ import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import Row from '../../components/common/Row';
 import EventFeed from '../../components/feed/EventFeed';
 import ActionRow from '../../components/live/ActionRow';
 import CprCard from '../../components/live/CprCard';
@@ -38,20 +37,20 @@ const LiveScreen = ({ codeId }) => {
         <View
           style={[
             styles.body,
-            isWide && styles.wideBody,
+            isWide && styles.row,
             { gap, paddingVertical: gap },
           ]}
         >
           <View style={[isWide && styles.wideControls, { gap }]}>
             <CprCard sizes={sizes} />
-            <Row gap={gap}>
+            <View style={[!sizes.isStacked && styles.row, { gap }]}>
               <ShockCard codeId={codeId} sizes={sizes} />
               <EpiCard codeId={codeId} sizes={sizes} />
-            </Row>
+            </View>
             <RhythmRow sizes={sizes} />
             <ActionRow codeId={codeId} sizes={sizes} />
           </View>
-          <View style={[styles.fill, { gap }]}>
+          <View style={[styles.fill, isWide && styles.wideFeed, { gap }]}>
             <EventFeed codeId={codeId} />
             <LiveNotices sizes={sizes} />
           </View>
@@ -64,8 +63,9 @@ const LiveScreen = ({ codeId }) => {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   body: { flex: 1, paddingHorizontal: SPACING.md, overflow: 'hidden' },
-  wideBody: { flexDirection: 'row' },
-  wideControls: { width: '54%', minWidth: 404 },
+  row: { flexDirection: 'row' },
+  wideControls: { flex: 1.15 },
+  wideFeed: { minWidth: 336 },
 });
 
 export default LiveScreen;
