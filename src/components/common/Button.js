@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
   },
   small: { gap: SPACING.xs, paddingHorizontal: SPACING.md },
-  busy: { opacity: 1 },
+  busy: { gap: SPACING.sm, opacity: 1 },
   label: { flexShrink: 1, textAlign: 'center' },
 });
 

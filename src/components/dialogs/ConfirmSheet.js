@@ -1,8 +1,8 @@
 import { useCurrentDialog } from '../../context/DialogContext';
 import { useSheetSubmit } from '../../hooks/useSheetSubmit';
-import AppText from '../common/AppText';
 import Sheet from './Sheet';
 import { createConfirmButton } from './SheetButtons';
+import SheetMessage from './SheetMessage';
 
 /** Confirms the destructive `thunk`. `message` names what is lost. */
 const ConfirmSheet = ({ title, message, confirmLabel, thunk }) => {
@@ -18,7 +18,7 @@ const ConfirmSheet = ({ title, message, confirmLabel, thunk }) => {
 
   return (
     <Sheet title={title} buttons={buttons} error={error}>
-      <AppText color="secondaryText">{message}</AppText>
+      <SheetMessage>{message}</SheetMessage>
     </Sheet>
   );
 };

@@ -14,7 +14,7 @@ import Touchable from '../common/Touchable';
 import CodeTimeSheet from '../corrections/CodeTimeSheet';
 import CorrectEventSheet from '../corrections/CorrectEventSheet';
 
-export const MIN_ROW_HEIGHT = 50;
+export const MIN_ROW_HEIGHT = 52;
 const MAX_INLINE_DETAIL_LENGTH = 12;
 
 const EventDescription = ({

@@ -62,7 +62,7 @@ const FeedRow = ({ pauseMs, isUnsaved, clock24h, ...entry }) => (
 
 const styles = StyleSheet.create({
   // Stays in view when a tall row is cut off by a short feed.
-  undo: { alignSelf: 'flex-start', marginTop: 1 },
+  undo: { alignSelf: 'flex-start', marginTop: 2 },
 });
 
 // An entry is spread into props, so that an unchanged row is shallowly equal.

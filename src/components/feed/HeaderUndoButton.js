@@ -2,12 +2,16 @@ import { StyleSheet } from 'react-native';
 
 import { RADIUS, SPACING } from '../../config/theme';
 import { useUndo } from '../../hooks/useUndo';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import AppText from '../common/AppText';
+import Icon from '../common/Icon';
+import Row from '../common/Row';
 import Touchable from '../common/Touchable';
 
 /** Undo for an `event` whose row is out of view. It names that event. */
 const HeaderUndoButton = ({ event }) => {
   const { remainingSec, runUndo } = useUndo(event);
+  const { isCompact } = useWindowLayout();
   const label = `Undo ${Math.max(1, remainingSec)}`;
 
   return (
@@ -18,9 +22,17 @@ const HeaderUndoButton = ({ event }) => {
       onPress={runUndo}
       style={styles.button}
     >
-      <AppText variant="control" color="primary" maxScale={1} numberOfLines={1}>
-        {label}
-      </AppText>
+      <Row gap={SPACING.xs}>
+        {!isCompact && <Icon name="undo-variant" size={16} />}
+        <AppText
+          variant="control"
+          color="primary"
+          maxScale={1}
+          numberOfLines={1}
+        >
+          {label}
+        </AppText>
+      </Row>
       <AppText variant="caption" size={12} maxScale={1} numberOfLines={1}>
         {event.label}
       </AppText>

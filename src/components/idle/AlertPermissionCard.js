@@ -59,7 +59,7 @@ const AlertPermissionCard = () => {
 };
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingVertical: SPACING.md },
+  card: { gap: SPACING.xs, paddingVertical: SPACING.md },
   buttons: { flexWrap: 'wrap', justifyContent: 'flex-end' },
 });
 

@@ -14,6 +14,7 @@ const VisualPulse = ({ height }) => {
   return (
     <Card
       testID="visual-pulse"
+      background="primaryContainer"
       border="primary"
       style={[styles.card, { height }]}
     >
@@ -35,7 +36,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     borderRadius: RADIUS.control,
   },
-  message: { alignSelf: 'center', paddingHorizontal: SPACING.sm },
+  message: { alignSelf: 'center', paddingHorizontal: SPACING.md },
   flash: { flex: 1 },
 });
 

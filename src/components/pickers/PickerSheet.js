@@ -10,10 +10,10 @@ import { getDefaultPresetCoverage } from '../../domain/lists';
 import { useSheetSubmit } from '../../hooks/useSheetSubmit';
 import { selectActiveCodeId, selectVisibleItems } from '../../store/selectors';
 import { runCommand } from '../../store/thunks/codeThunks';
-import AppText from '../common/AppText';
 import Chip from '../common/Chip';
 import DividedList from '../common/DividedList';
 import Sheet from '../dialogs/Sheet';
+import SheetMessage from '../dialogs/SheetMessage';
 import MedicationRow from './MedicationRow';
 import TypedEventSheet from './TypedEventSheet';
 
@@ -61,10 +61,10 @@ const PickerSheet = ({ kind }) => {
         {...sheetProps}
         buttons={[otherButton, { label: 'Go to Lists', onPress: openLists }]}
       >
-        <AppText color="secondaryText">
+        <SheetMessage>
           This list is empty. Add or show items in Lists, or choose Other to
           type a name.
-        </AppText>
+        </SheetMessage>
       </Sheet>
     );
   }

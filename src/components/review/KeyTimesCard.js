@@ -26,13 +26,13 @@ const KeyTimesCard = ({ record }) => {
       <Divider bold />
       {series.map(({ id, label, value }) => (
         <Row key={id} accessible style={styles.series}>
-          <AppText variant="label" style={styles.seriesLabel}>
+          <AppText variant="label" style={styles.seriesText}>
             {label}
           </AppText>
           <AppText
             testID={`metric-${id}`}
             variant="control"
-            style={styles.seriesValue}
+            style={styles.seriesText}
           >
             {value}
           </AppText>
@@ -44,9 +44,9 @@ const KeyTimesCard = ({ record }) => {
 
 const styles = StyleSheet.create({
   header: { justifyContent: 'space-between' },
-  series: { alignItems: 'flex-start' },
-  seriesLabel: { maxWidth: '50%' },
-  seriesValue: { flex: 1, textAlign: 'right' },
+  // A long value wraps below its label.
+  series: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 2 },
+  seriesText: { maxWidth: '100%' },
 });
 
 export default KeyTimesCard;

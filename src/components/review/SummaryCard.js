@@ -121,7 +121,7 @@ const SummaryCard = ({ record: { code, events } }) => {
       {outcomeEvent && (
         <View style={styles.boundaries}>
           <Divider bold />
-          <Row>
+          <Row gap={0}>
             <BoundaryButton
               codeId={code.id}
               boundary="start"
@@ -146,7 +146,13 @@ const styles = StyleSheet.create({
   top: { flexWrap: 'wrap', justifyContent: 'space-between' },
   outcome: { justifyContent: 'center' },
   boundaries: { gap: 6, marginBottom: -SPACING.sm },
-  boundary: { flex: 1, justifyContent: 'center' },
+  // Aligned with the columns of StatGrid.
+  boundary: {
+    flexShrink: 1,
+    justifyContent: 'center',
+    minWidth: '33.3%',
+    paddingRight: SPACING.sm,
+  },
   boundaryTime: { flexShrink: 1 },
 });
 

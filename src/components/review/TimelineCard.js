@@ -64,6 +64,11 @@ const TimelineCard = ({ record }) => {
       >
         <TimelineChart layout={layout} selectedMarker={selectedMarker} />
       </View>
+      {markers.length === 0 && (
+        <AppText variant="secondary" style={styles.emptyText}>
+          No shocks, drugs or rhythms were logged
+        </AppText>
+      )}
       {markers.length > 0 && (
         <Row gap={0} style={styles.selection}>
           <IconButton
@@ -94,6 +99,7 @@ const TimelineCard = ({ record }) => {
 };
 
 const styles = StyleSheet.create({
+  emptyText: { textAlign: 'center' },
   selection: { margin: -SPACING.md },
   selectionText: { flex: 1, paddingVertical: SPACING.sm, textAlign: 'center' },
 });

@@ -8,6 +8,7 @@ import AppText from '../common/AppText';
 import Button from '../common/Button';
 import Icon from '../common/Icon';
 import Sheet from '../dialogs/Sheet';
+import SheetMessage from '../dialogs/SheetMessage';
 import SettingRow from './SettingRow';
 
 const TITLE = 'Alerts when locked';
@@ -19,11 +20,11 @@ const LockedAlertsSheet = () => {
 
   return (
     <Sheet title={TITLE} subtitle={isAllowed ? 'Allowed' : 'Not allowed'}>
-      <AppText color="secondaryText">
+      <SheetMessage>
         {isAllowed
           ? 'A notification tells you when a CPR cycle ends or epinephrine is due. Silent mode and Do Not Disturb can mute it.'
           : 'Timers alert only while Pulsemark is on screen. If your phone no longer asks, allow notifications in its settings.'}
-      </AppText>
+      </SheetMessage>
       {!isAllowed && (
         <Button
           label="Allow alerts"

@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 6,
   },
-  title: { minWidth: 80 },
+  title: { minWidth: 80, paddingVertical: SPACING.xs },
   control: { maxWidth: '100%' },
 });
 
