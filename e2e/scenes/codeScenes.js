@@ -28,6 +28,17 @@ const logUnsavedRhythm = async page => {
   await tapButton(page, /^PEA/);
 };
 
+const buildSoundScene = soundState =>
+  buildLiveScene('05:40', {
+    open: async page => {
+      await startMetronome(page);
+      await page.evaluate(
+        detail => dispatchEvent(new CustomEvent('soundstate', { detail })),
+        soundState,
+      );
+    },
+  });
+
 const openLatestEvent = page => page.getByTestId('event-row').first().tap();
 
 export const CODE_SCENES = {
@@ -55,7 +66,7 @@ export const CODE_SCENES = {
   'live-long-pause': buildLiveScene('06:45'),
   'live-rosc': buildLiveScene('10:32'),
   'live-rearrest-suggested': buildLiveScene('10:32', {
-    open: createTapSequence(/^VF/),
+    open: createTapSequence('Shock', 'Skip'),
   }),
   'live-long-code': buildLiveScene('125:03', {
     steps: LONG_CODE_STEPS.slice(0, -1),
@@ -79,16 +90,8 @@ export const CODE_SCENES = {
       await logUnsavedRhythm(page);
     },
   }),
-  'live-silent-mode': buildLiveScene('05:40', {
-    open: async page => {
-      await startMetronome(page);
-      await page.evaluate(() =>
-        dispatchEvent(
-          new CustomEvent('soundstate', { detail: { isSilentMode: true } }),
-        ),
-      );
-    },
-  }),
+  'live-silent-mode': buildSoundScene({ isSilentMode: true }),
+  'live-zero-volume': buildSoundScene({ isVolumeZero: true }),
   'live-clock-changed': { ...buildLiveScene('05:40'), offset: '01:00' },
   'live-late-entry': buildSheetScene(
     'Earlier',
@@ -101,9 +104,20 @@ export const CODE_SCENES = {
     records: [buildFullRecord(MAX_EVENT_COUNT)],
   },
   'sheet-joules': buildLiveScene('04:29', { open: createTapSequence('Shock') }),
+  'sheet-joules-refused': buildLiveScene('04:29', {
+    open: async page => {
+      await tapButton(page, 'Shock');
+      await page.getByTestId('dialog-input').fill('2000');
+      await tapButton(page, 'Save');
+    },
+  }),
   'sheet-rhythm': buildSheetScene('Rhythm'),
   'sheet-medication': buildSheetScene('Medication'),
   'sheet-typed-medication': buildSheetScene('Medication', 'Other'),
+  'sheet-typed-dose': buildSheetScene(
+    'Medication',
+    /^Type a dose of Amiodarone/,
+  ),
   'sheet-intervention': buildSheetScene('Intervention'),
   'sheet-empty-picker': { ...buildSheetScene('Intervention'), listItems: [] },
   'sheet-note': buildSheetScene('Note'),
@@ -136,8 +150,15 @@ export const CODE_SCENES = {
     'Hypovolemia: Suspected',
   ),
   'sheet-summary': buildSheetScene('Summary'),
+  'sheet-summary-empty': { open: createTapSequence('Start code', 'Summary') },
   'sheet-outcome': buildSheetScene('End code'),
   'sheet-dismiss': buildSheetScene('Dismiss'),
+  'detail-unsaved': buildLiveScene('05:40', {
+    open: async page => {
+      await logUnsavedRhythm(page);
+      await createTapSequence('End code', 'Transferred')(page);
+    },
+  }),
   'error-boundary': buildLiveScene('05:40', {
     open: async page => {
       await page.evaluate(() => {

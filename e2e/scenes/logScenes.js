@@ -4,7 +4,13 @@ import {
   LONG_CODE_STEPS,
   REFERENCE_STEPS,
 } from '../../test/scenarios';
-import { dragFinger, openFirstLog, openTab, tapButton } from '../support/app';
+import {
+  dragFinger,
+  getButton,
+  openFirstLog,
+  openTab,
+  tapButton,
+} from '../support/app';
 import { createTapSequence, SAVED_RECORDS } from './sceneData';
 
 const UNREADABLE_EVENTS = { [`events:${SAVED_RECORDS[0].code.id}`]: '{' };
@@ -26,6 +32,11 @@ const buildDetailScene = (open, scene) => ({
     await open?.(page);
   },
 });
+
+const stallStorageReads = page =>
+  page.evaluate(() => {
+    IDBObjectStore.prototype.get = () => new Promise(() => {});
+  });
 
 const createScrollToHeading = name => page =>
   page.getByRole('heading', { name }).evaluate(heading => {
@@ -68,6 +79,16 @@ export const LOG_SCENES = {
   'sheet-export-list': buildListScene(createTapSequence('Export list'), {
     entries: UNREADABLE_EVENTS,
   }),
+  'sheet-export-list-busy': buildListScene(async page => {
+    await getButton(page, 'Export list').waitFor();
+    await stallStorageReads(page);
+    await tapButton(page, 'Export list');
+  }),
+  'detail-loading': buildListScene(async page => {
+    await getButton(page, 'Export list').waitFor();
+    await stallStorageReads(page);
+    await page.getByTestId('log-row').first().tap();
+  }),
   detail: buildDetailScene(),
   'detail-key-times': buildDetailScene(createScrollToHeading('Key times')),
   'detail-events': buildDetailScene(createScrollToHeading('Events'), {
@@ -102,6 +123,8 @@ export const LOG_SCENES = {
     });
     await tapButton(page, 'Export CSV');
   }),
+  'sheet-end-time': buildDetailScene(createTapSequence(/^End /)),
+  'sheet-correct-outcome': buildDetailScene(createTapSequence('ROSC')),
   'sheet-label': buildDetailScene(createTapSequence('Edit label')),
   'sheet-delete-log': buildDetailScene(createTapSequence('Delete')),
 };

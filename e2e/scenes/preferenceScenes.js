@@ -31,6 +31,7 @@ export const PREFERENCE_SCENES = {
     },
   },
   'sheet-item-menu': buildTabScene('lists', /^More actions for VF/),
+  'sheet-rename-item': buildTabScene('lists', /^VF/),
   'sheet-edit-medication': {
     open: async page => {
       await openMedications(page);
@@ -49,8 +50,11 @@ export const PREFERENCE_SCENES = {
     ...buildTabScene('settings', /^Alerts when locked/),
     notificationPermission: 'denied',
   },
+  'sheet-appearance': buildTabScene('settings', /^Appearance/),
   'sheet-text-size': buildTabScene('settings', /^Text size/),
   'sheet-shock-energies': buildTabScene('settings', /^Shock energies/),
+  'sheet-epinephrine-dose': buildTabScene('settings', /^Epinephrine dose/),
   about: buildTabScene('settings', /^About Pulsemark/),
   licences: buildTabScene('settings', 'Licences'),
+  'sheet-licence': buildTabScene('settings', 'Licences', /^IBM Plex Sans/),
 };
