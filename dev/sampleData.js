@@ -55,7 +55,7 @@ const listRoundSteps = (getRandomInteger, pickItem) => {
   ];
 };
 
-/** Plays a random code through the real commands until it has `eventCount` events. */
+/** Builds a random code through the real commands until it has `eventCount` events. */
 export const createSampleRecord = ({
   seed,
   startMs,

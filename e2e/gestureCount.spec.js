@@ -3,7 +3,7 @@ import { expect, test } from '@playwright/test';
 import { START_MS } from '../test/builders';
 import { applyVariant, VARIANTS } from './scenes/variants';
 import { downloadCsv, launchApp, openTab, tapButton } from './support/app';
-import { playSteps, tapButtonAt } from './support/playSteps';
+import { tapButtonAt, tapSteps } from './support/tapSteps';
 
 const STEPS = [
   ['00:05', 'rhythm', { label: 'VF' }],
@@ -53,7 +53,7 @@ const startCountingGestures = page =>
 const recordCode = async (page, steps) => {
   const countsHandle = await startCountingGestures(page);
   await tapButtonAt(page, 'Start with CPR in progress', START_MS);
-  await playSteps(page, steps);
+  await tapSteps(page, steps);
   const counts = await countsHandle.jsonValue();
   const { rows } = await downloadCsv(page, 'Export CSV');
   return { ...counts, rows: rows.map(row => Object.values(row).join()) };

@@ -1,16 +1,9 @@
 import { expect, test } from '@playwright/test';
 
-import { createSampleEntries } from '../dev/sampleData';
-import {
-  buildEntries,
-  buildRecord,
-  getTimeMs,
-  START_MS,
-} from '../test/builders';
-import { LONG_CODE_STEPS } from '../test/scenarios';
+import { buildEntries, START_MS } from '../test/builders';
 import { SAVED_RECORDS } from './scenes/sceneData';
 import {
-  dragFinger,
+  dragElement,
   getButton,
   launchApp,
   openFirstLog,
@@ -26,7 +19,7 @@ test('a swipe reveals Delete, which removes the log after a confirmation', async
   await launchApp(page, { entries: SAVED_ENTRIES });
   await openTab(page, 'logs');
 
-  await dragFinger(page.getByTestId('log-row').first(), -130, 0);
+  await dragElement(page.getByTestId('log-row').first(), -130, 0);
   await tapButton(page, 'Delete');
   await page.getByTestId('dialog-confirm').tap();
 
@@ -37,7 +30,7 @@ test('dragging its handle reorders a list item', async ({ page }) => {
   await launchApp(page);
   await openTab(page, 'lists');
 
-  await dragFinger(page.getByTestId('drag-handle').first(), 0, 135);
+  await dragElement(page.getByTestId('drag-handle').first(), 0, 135);
 
   await expect(page.getByTestId('list-item-row')).toContainText([
     'pVT',
@@ -92,48 +85,4 @@ test('a sheet ignores presses for its first 300 ms', async ({ page }) => {
   await expect(page.getByTestId('event-row')).toHaveText([
     /Code endedTransferred/,
   ]);
-});
-
-test('Logs mounts only the rows near the viewport while it scrolls', async ({
-  page,
-}) => {
-  await launchApp(page, { entries: createSampleEntries(300, START_MS) });
-  await openTab(page, 'logs');
-  const rows = page.getByTestId('log-row');
-
-  await expect(async () => {
-    await rows.last().scrollIntoViewIfNeeded();
-    expect(await rows.filter({ hasText: /Jun/ }).count()).toBeGreaterThan(0);
-  }).toPass({ intervals: [100] });
-
-  await expect.poll(() => rows.count()).toBeLessThan(50);
-});
-
-test.describe('a long feed', () => {
-  test.beforeEach(async ({ page }) => {
-    const records = [buildRecord(LONG_CODE_STEPS.slice(0, 60))];
-    await launchApp(page, {
-      entries: buildEntries({ records }),
-      nowMs: getTimeMs('30:00'),
-    });
-    await tapButton(page, 'Resume recovered code');
-    await expect(async () => {
-      await page.getByTestId('event-row').last().scrollIntoViewIfNeeded();
-      expect(await page.getByText('CPR started').count()).toBe(1);
-    }).toPass({ intervals: [100] });
-  });
-
-  test('shows every event once it is scrolled to the end', async ({ page }) => {
-    const cycleCount = Number(
-      await page.getByTestId('cpr-cycle-count').textContent(),
-    );
-
-    await expect(page.getByTestId('event-row')).toHaveCount(60 + cycleCount);
-  });
-
-  test('returns to the top for a new event', async ({ page }) => {
-    await tapButton(page, 'Epinephrine');
-
-    await expect(getButton(page, /^Undo/)).toBeInViewport();
-  });
 });

@@ -3,18 +3,18 @@ import { expect, test } from '@playwright/test';
 import { START_MS } from '../test/builders';
 import { FIVE_SHOCK_STEPS } from '../test/scenarios';
 import { downloadCsv, launchApp, tapButton } from './support/app';
-import { playSteps, tapButtonAt } from './support/playSteps';
+import { tapButtonAt, tapSteps } from './support/tapSteps';
 
 test('a code with a reload in the middle exports five shocks and eight cycles', async ({
   page,
 }) => {
   await launchApp(page);
   await tapButtonAt(page, 'Start code', START_MS);
-  await playSteps(page, FIVE_SHOCK_STEPS.slice(0, 6));
+  await tapSteps(page, FIVE_SHOCK_STEPS.slice(0, 6));
   await expect(page.getByText('CPR resumed')).toBeVisible();
   await page.reload();
   await tapButton(page, 'Resume recovered code');
-  await playSteps(page, FIVE_SHOCK_STEPS.slice(6));
+  await tapSteps(page, FIVE_SHOCK_STEPS.slice(6));
 
   const { fileName, rows } = await downloadCsv(page, 'Export CSV');
 
@@ -53,7 +53,7 @@ test('a full code makes no network request', async ({ page }) => {
 
   await tapButtonAt(page, 'Start code', START_MS);
   await page.getByTestId('metronome-toggle').tap();
-  await playSteps(page, FIVE_SHOCK_STEPS);
+  await tapSteps(page, FIVE_SHOCK_STEPS);
   await downloadCsv(page, 'Export CSV');
   await tapButton(page, 'Export PDF');
   await page

@@ -51,7 +51,7 @@ export const applyCommandAt = (record, offset, command, params, options) =>
   applyCommand(record, command, params, buildContext(offset, options));
 
 /**
- * Plays `steps` through the real commands. A step is `[offset, type, fields]`. The
+ * Applies `steps` through the real commands. A step is `[offset, type, fields]`. The
  * type is an event type, `end` with `{ outcome }`, or a command function.
  */
 export const buildRecord = (steps = [], options = {}) => {

@@ -39,8 +39,8 @@ const DRAFTS = [
   { type: 'reversible_cause', label: 'Hypoxia', detail: 'Suspected' },
 ];
 
-const getPastTime = agoSec => ({
-  atMs: Date.now() - agoSec * 1000,
+const getPastTime = ageSec => ({
+  atMs: Date.now() - ageSec * 1000,
   utcOffsetMin: 0,
 });
 
@@ -51,24 +51,24 @@ export const COMMAND_FACTORIES = {
   logDueCycles: () => [logDueCycles],
   undoEvent: (_input, eventId) => [undoEvent, { eventId }],
   removeEvent: (_input, eventId) => [removeEvent, { eventId }],
-  correctEvent: ({ agoSec }, eventId) => [
+  correctEvent: ({ ageSec }, eventId) => [
     correctEvent,
-    { eventId, time: getPastTime(agoSec), movesStart: true },
+    { eventId, time: getPastTime(ageSec), movesStart: true },
   ],
-  addEarlierEvent: ({ draft, agoSec }) => [
+  addEarlierEvent: ({ draft, ageSec }) => [
     addEarlierEvent,
-    { draft, time: getPastTime(agoSec), movesStart: true },
+    { draft, time: getPastTime(ageSec), movesStart: true },
   ],
-  addEarlierPause: ({ agoSec }) => [
+  addEarlierPause: ({ ageSec }) => [
     addEarlierEvent,
     {
       draft: { type: 'cpr_pause' },
-      time: getPastTime(agoSec + 9),
-      closingTime: getPastTime(agoSec),
+      time: getPastTime(ageSec + 9),
+      closingTime: getPastTime(ageSec),
     },
   ],
-  correctStartTime: ({ agoSec }) => [correctStartTime, getPastTime(agoSec)],
-  correctEndTime: ({ agoSec }) => [correctEndTime, getPastTime(agoSec)],
+  correctStartTime: ({ ageSec }) => [correctStartTime, getPastTime(ageSec)],
+  correctEndTime: ({ ageSec }) => [correctEndTime, getPastTime(ageSec)],
   correctOutcome: ({ outcome }) => [correctOutcome, { outcome }],
   endCode: ({ outcome }) => [endCode, { outcome }],
   endCodeAtLastEvent: ({ outcome }) => [endCodeAtLastEvent, { outcome }],
@@ -96,7 +96,7 @@ const operationArbitrary = fc.record({
   ),
   draft: fc.constantFrom(...DRAFTS),
   outcome: fc.constantFrom(...OUTCOMES),
-  agoSec: fc.nat(400),
+  ageSec: fc.nat(400),
   eventIndex: fc.nat(3),
   clockStepMs: fc.constantFrom(
     1,

@@ -14,13 +14,13 @@ export const measureWav = base64 => {
   );
 
   const onsetsSec = [];
-  let lastLoudIndex = -sampleRate;
+  let lastPeakIndex = -sampleRate;
   for (let index = 0; index < sampleCount; index += 1) {
     if (samples[index] > ONSET_AMPLITUDE) {
-      if (index - lastLoudIndex > MIN_SILENCE_SEC * sampleRate) {
+      if (index - lastPeakIndex > MIN_SILENCE_SEC * sampleRate) {
         onsetsSec.push(index / sampleRate);
       }
-      lastLoudIndex = index;
+      lastPeakIndex = index;
     }
   }
   return { onsetsSec, durationSec: sampleCount / sampleRate };

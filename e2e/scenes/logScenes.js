@@ -5,7 +5,7 @@ import {
   REFERENCE_STEPS,
 } from '../../test/scenarios';
 import {
-  dragFinger,
+  dragElement,
   getButton,
   openFirstLog,
   openTab,
@@ -68,7 +68,7 @@ export const LOG_SCENES = {
     },
   }),
   'logs-swiped': buildListScene(page =>
-    dragFinger(page.getByTestId('log-row').first(), -130, 0),
+    dragElement(page.getByTestId('log-row').first(), -130, 0),
   ),
   'logs-no-match': buildListScene(page =>
     page.getByRole('searchbox').fill('theatre'),

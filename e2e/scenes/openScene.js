@@ -13,19 +13,19 @@ import { applyVariant } from './variants';
  */
 export const SCENES = { ...CODE_SCENES, ...LOG_SCENES, ...PREFERENCE_SCENES };
 
-const SETTLE_MS = 450;
-const FILLER = ' with a prolonged local description';
+const ANIMATION_WAIT_MS = 450;
+const PADDING_TEXT = ' with a prolonged local description';
 
-const lengthenName = name => name.padEnd(MAX_NAME_LENGTH, FILLER).trim();
+const padName = name => name.padEnd(MAX_NAME_LENGTH, PADDING_TEXT).trim();
 
-const lengthenRecord = ({ code, events }) => ({
+const padRecordNames = ({ code, events }) => ({
   code: {
     ...code,
-    label: code.label && code.label.padEnd(MAX_LABEL_LENGTH, FILLER),
+    label: code.label && code.label.padEnd(MAX_LABEL_LENGTH, PADDING_TEXT),
   },
   events: events.map(event =>
     DEFAULT_LIST_ITEMS.some(item => item.name === event.label)
-      ? { ...event, label: lengthenName(event.label) }
+      ? { ...event, label: padName(event.label) }
       : event,
   ),
 });
@@ -35,10 +35,10 @@ const buildSceneEntries = (scene, variant) => {
   const settings = { ...scene.settings, ...variant.settings };
   const storedValues = variant.hasLongNames
     ? {
-        records: records.map(lengthenRecord),
+        records: records.map(padRecordNames),
         listItems: listItems.map(item => ({
           ...item,
-          name: lengthenName(item.name),
+          name: padName(item.name),
         })),
       }
     : { records, listItems };
@@ -61,5 +61,5 @@ export const openScene = async (page, scene, variant) => {
   });
   await page.evaluate(() => document.fonts.ready);
   await scene.open?.(page);
-  await page.waitForTimeout(SETTLE_MS);
+  await page.waitForTimeout(ANIMATION_WAIT_MS);
 };

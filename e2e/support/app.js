@@ -76,8 +76,8 @@ export const failStorageWrites = page =>
     };
   });
 
-/** Drags one finger from the centre of `locator` by `deltaX` and `deltaY`. */
-export const dragFinger = async (locator, deltaX, deltaY) => {
+/** Sends a touch drag from the centre of `locator` by `deltaX` and `deltaY`. */
+export const dragElement = async (locator, deltaX, deltaY) => {
   const page = locator.page();
   await locator.tap({ trial: true });
   const box = await locator.boundingBox();

@@ -162,7 +162,7 @@ describe('the schedule', () => {
 });
 
 describe('after ten locked minutes', () => {
-  const lockForTenMinutes = async () => {
+  const simulateLockedPeriod = async () => {
     const services = await renderLiveCode({
       steps: [[0, 'cpr_start']],
       offset: 30,
@@ -175,7 +175,7 @@ describe('after ten locked minutes', () => {
   };
 
   test('every cycle is logged at its true time', async () => {
-    await lockForTenMinutes();
+    await simulateLockedPeriod();
 
     expect(listRowTexts('event-row').map(text => text.slice(0, 5))).toEqual([
       '10:00',
@@ -188,7 +188,7 @@ describe('after ten locked minutes', () => {
   });
 
   test('past cycles cause no vibration', async () => {
-    const { hapticFeedback } = await lockForTenMinutes();
+    const { hapticFeedback } = await simulateLockedPeriod();
 
     expect(hapticFeedback.vibrateAlert).not.toHaveBeenCalled();
   });

@@ -19,7 +19,7 @@ const setDeviceUtcOffset = utcOffsetMin =>
 afterEach(() => setDeviceUtcOffset(0).mockRestore());
 
 describe('when daylight saving time ends during a code', () => {
-  const logAcrossChange = async () => {
+  const logEventAfterOffsetChange = async () => {
     await renderLiveCode({ steps: [[30, 'epi']], offset: 60 });
     setDeviceUtcOffset(-60);
     await pressButtons('VF');
@@ -27,7 +27,7 @@ describe('when daylight saving time ends during a code', () => {
   };
 
   test('the timers are unaffected', async () => {
-    await logAcrossChange();
+    await logEventAfterOffsetChange();
 
     expect([getText('elapsed-time'), getText('time-since-epi')]).toEqual([
       '01:10',
@@ -36,7 +36,7 @@ describe('when daylight saving time ends during a code', () => {
   });
 
   test('each event keeps its own clock time, without a flag', async () => {
-    await logAcrossChange();
+    await logEventAfterOffsetChange();
 
     expect(listRowTexts('event-row')).toEqual([
       '01:00 VF 13:03:00',

@@ -72,12 +72,19 @@ describe('on the live screen', () => {
     await pressElement(screen.getByText('14:03:00'));
   };
 
-  test('a corrected time moves the timer and is marked', async () => {
+  test('a corrected time moves the timer', async () => {
     await openDose();
 
     await pressButtons('−10 s', '−10 s', 'Save');
 
     expect(getText('time-since-epi')).toBe('00:50');
+  });
+
+  test('a corrected time is flagged in its row', async () => {
+    await openDose();
+
+    await pressButtons('−10 s', '−10 s', 'Save');
+
     expect(listRowTexts('event-row')[0]).toBe(
       '00:40 Epinephrine Time corrected, was 14:03:00 14:02:40',
     );

@@ -16,9 +16,9 @@ import {
 
 const DAY_MS = 86_400_000;
 
-const buildSavedRecord = (daysAgo, outcome, label = '') =>
+const buildSavedRecord = (ageDays, outcome, label = '') =>
   buildRecord([[60, 'end', { outcome }]], {
-    startMs: START_MS - daysAgo * DAY_MS,
+    startMs: START_MS - ageDays * DAY_MS,
     codeFields: { label },
   });
 
@@ -91,9 +91,14 @@ test('deletes a row through its screen reader action, after a confirmation', asy
   expect(keyValueStorage.getEntries()).toEqual({});
 });
 
-test('reports an unparsable record and opens the others', async () => {
+test('reports an unparsable record', async () => {
   await renderLogs({ entries: { 'code:damaged': '{' } });
+
   expect(screen.getByText(/1 saved code could not be read/)).toBeOnTheScreen();
+});
+
+test('opens a log beside an unparsable record', async () => {
+  await renderLogs({ entries: { 'code:damaged': '{' } });
 
   await pressElement(screen.getAllByTestId('log-row')[0]);
 
@@ -145,10 +150,13 @@ describe('Export list', () => {
     ]);
   });
 
-  test('names each unreadable record in the file and on screen', async () => {
-    const { files } = await renderLogs({
-      entries: { [`events:${RECORDS[0].code.id}`]: '{', 'code:damaged': '{' },
-    });
+  const entries = {
+    [`events:${RECORDS[0].code.id}`]: '{',
+    'code:damaged': '{',
+  };
+
+  test('marks each unreadable record in the file', async () => {
+    const { files } = await renderLogs({ entries });
 
     await pressButtons('Export list');
 
@@ -158,6 +166,13 @@ describe('Export list', () => {
       'events could not be read',
       'record damaged could not be read',
     ]);
+  });
+
+  test('names each unreadable record on screen', async () => {
+    await renderLogs({ entries });
+
+    await pressButtons('Export list');
+
     expect(
       screen.getByText('Tue 29 Dec 2026, 14:02 Record damaged'),
     ).toBeOnTheScreen();

@@ -43,16 +43,29 @@ test('the track is prepared after launch, before any code', async () => {
   expect([...files.contents.keys()]).toEqual(['metronome/click_110.wav']);
 });
 
-test('follows a change of rate and sound from another tab, and deletes the old track', async () => {
-  const { audio, files } = await startMetronome();
-  await openTab('settings');
+describe('after a change of rate and sound on another tab', () => {
+  const changeTrack = async () => {
+    const services = await startMetronome();
+    await openTab('settings');
 
-  await pressButtons('Increase Rate');
-  await pressElement(screen.getByRole('radio', { name: 'Beep' }));
-  await advanceTime(1000);
+    await pressButtons('Increase Rate');
+    await pressElement(screen.getByRole('radio', { name: 'Beep' }));
+    await advanceTime(1000);
 
-  expect(audio.playerProps.url).toBe('file:///cache/metronome/beep_111.wav');
-  expect([...files.contents.keys()]).toEqual(['metronome/beep_111.wav']);
+    return services;
+  };
+
+  test('the new track plays', async () => {
+    const { audio } = await changeTrack();
+
+    expect(audio.playerProps.url).toBe('file:///cache/metronome/beep_111.wav');
+  });
+
+  test('the old track is deleted', async () => {
+    const { files } = await changeTrack();
+
+    expect([...files.contents.keys()]).toEqual(['metronome/beep_111.wav']);
+  });
 });
 
 test.each([[['End code', 'Terminated']], [['Dismiss', 'Discard']], [['ROSC']]])(
@@ -160,21 +173,26 @@ describe('the visual pulse', () => {
 });
 
 describe('in silent mode', () => {
-  const startSilenced = async () => {
+  const startInSilentMode = async () => {
     const services = await startMetronome();
     await reportSoundState(services, { isSilentMode: true });
     return services;
   };
 
-  test('it is muted, with a warning', async () => {
-    const { audio } = await startSilenced();
+  test('it is muted', async () => {
+    const { audio } = await startInSilentMode();
 
     expect(audio.playerProps.isMuted).toBe(true);
+  });
+
+  test('a warning is shown', async () => {
+    await startInSilentMode();
+
     expect(screen.getByText(SILENT_MODE_MESSAGE)).toBeOnTheScreen();
   });
 
   test('"Play anyway" unmutes it', async () => {
-    const { audio } = await startSilenced();
+    const { audio } = await startInSilentMode();
 
     await pressButtons('Play anyway');
 
@@ -182,7 +200,7 @@ describe('in silent mode', () => {
   });
 
   test('a second start gives no second warning', async () => {
-    await startSilenced();
+    await startInSilentMode();
 
     await toggleMetronome();
     await toggleMetronome();
@@ -191,7 +209,7 @@ describe('in silent mode', () => {
   });
 
   test('a restart of the app gives no second warning', async () => {
-    const services = await relaunchApp(await startSilenced());
+    const services = await relaunchApp(await startInSilentMode());
     await pressButtons('Resume recovered code');
 
     await toggleMetronome();
@@ -201,7 +219,7 @@ describe('in silent mode', () => {
   });
 
   test('the next code warns again', async () => {
-    await startSilenced();
+    await startInSilentMode();
 
     await pressButtons('Dismiss', 'Discard', 'Start code');
     await toggleMetronome();
@@ -210,12 +228,19 @@ describe('in silent mode', () => {
   });
 });
 
-test('zero volume gives a warning and does not mute', async () => {
+test('zero volume gives a warning', async () => {
   const services = await startMetronome();
 
   await reportSoundState(services, { isVolumeZero: true });
 
   expect(screen.getByText(/The volume is at zero/)).toBeOnTheScreen();
+});
+
+test('zero volume does not mute the player', async () => {
+  const services = await startMetronome();
+
+  await reportSoundState(services, { isVolumeZero: true });
+
   expect(services.audio.playerProps.isMuted).toBe(false);
 });
 

@@ -18,7 +18,7 @@ import {
 
 const REFERENCE_RECORD = buildRecord(REFERENCE_STEPS);
 
-const FIGURES = [
+const STATS = [
   { testId: 'metric-duration', label: 'Duration', column: 'duration (s)' },
   { testId: 'metric-first-cpr', label: 'First CPR', column: 'first cpr (s)' },
   {
@@ -76,41 +76,41 @@ describe.each([
     '720|0||60|95|400|20|2|',
   ],
 ])(
-  'the figures of the %s code',
+  'the stats of the %s code',
   (_name, record, expectedTexts, expectedCells) => {
     const exportContent = async (...buttonNames) => {
       const { files } = await renderLogDetail(record);
       await pressButtons(...buttonNames);
       return files.shared[0].content;
     };
-    const joinFigures = getValue => FIGURES.map(getValue).join('|');
+    const joinStats = getValue => STATS.map(getValue).join('|');
 
     test('on screen', async () => {
       await renderLogDetail(record);
 
-      expect(joinFigures(({ testId }) => getText(testId))).toBe(expectedTexts);
+      expect(joinStats(({ testId }) => getText(testId))).toBe(expectedTexts);
     });
 
     test('in the TXT', async () => {
       const text = await exportContent('Export TXT');
 
-      expect(
-        joinFigures(({ label }) => text.match(`\n${label}: (.*)`)[1]),
-      ).toBe(expectedTexts);
+      expect(joinStats(({ label }) => text.match(`\n${label}: (.*)`)[1])).toBe(
+        expectedTexts,
+      );
     });
 
     test('in the PDF', async () => {
       const html = await exportContent('Export PDF');
 
       expect(
-        joinFigures(({ label }) => html.match(`>${label}</span><b>(.*?)<`)[1]),
+        joinStats(({ label }) => html.match(`>${label}</span><b>(.*?)<`)[1]),
       ).toBe(expectedTexts);
     });
 
     test('in the list', async () => {
       const [row] = parseCsv(await exportContent('Back', 'Export list'));
 
-      expect(joinFigures(({ column }) => row[column])).toBe(expectedCells);
+      expect(joinStats(({ column }) => row[column])).toBe(expectedCells);
     });
   },
 );

@@ -6,7 +6,7 @@ import {
 
 import { DARK_COLORS, LIGHT_COLORS } from './colors';
 
-export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
+export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const RADIUS = { control: 12, card: 16, sheet: 20, pill: 24 };
 export const MIN_TOUCH_SIZE = 48;
 export const MAX_CONTENT_WIDTH = 720;

@@ -3,7 +3,7 @@ import { formatDuration, formatSeconds } from '../utils/formatTime';
 import { groupEventsByName } from './eventGroups';
 import { computeMetrics } from './metrics';
 
-const createFigure = (id, label, value, formatValue = formatDuration) => ({
+const createStat = (id, label, value, formatValue = formatDuration) => ({
   id,
   label,
   value: formatOptional(value, formatValue),
@@ -20,31 +20,31 @@ const createSeries = (id, label, values, formatValue = formatDuration) => ({
 const formatDose = event =>
   joinParts([event.detail, formatDuration(event.offsetMs)], ' at ');
 
-const listFigures = metrics => [
-  createFigure('first-cpr', 'First CPR', metrics.firstCprMs),
-  createFigure('first-shock', 'First shock', metrics.firstShockMs),
-  createFigure('first-epi', 'First epi', metrics.firstEpiMs),
-  createFigure(
+const listStats = metrics => [
+  createStat('first-cpr', 'First CPR', metrics.firstCprMs),
+  createStat('first-shock', 'First shock', metrics.firstShockMs),
+  createStat('first-epi', 'First epi', metrics.firstEpiMs),
+  createStat(
     'cpr-fraction',
     'CPR fraction',
     metrics.cprFractionPercent,
     formatPercent,
   ),
-  createFigure('cpr-stop', 'Last CPR stop', metrics.lastCprStopMs),
-  createFigure('cpr-time', 'CPR time', metrics.cprMs),
-  createFigure(
+  createStat('cpr-stop', 'Last CPR stop', metrics.lastCprStopMs),
+  createStat('cpr-time', 'CPR time', metrics.cprMs),
+  createStat(
     'longest-pause',
     'Longest pause',
     metrics.longestPauseMs,
     formatSeconds,
   ),
-  createFigure(
+  createStat(
     'long-pauses',
     'Pauses > 10 s',
     metrics.longPauseCount,
     count => `${count} of ${metrics.pauseCount}`,
   ),
-  createFigure('first-rhythm', 'First rhythm', metrics.firstRhythm, String),
+  createStat('first-rhythm', 'First rhythm', metrics.firstRhythm, String),
 ];
 
 const listSeries = (metrics, events) => [
@@ -64,12 +64,12 @@ const listSeries = (metrics, events) => [
 
 /**
  * Returns the key times of a log as `{ id, label, value }` text, for the screen
- * and the exports: single `figures`, and `series` that list several values.
+ * and the exports: single `stats`, and `series` that list several values.
  */
 export const formatKeyTimes = record => {
   const metrics = computeMetrics(record);
   return {
-    figures: listFigures(metrics),
+    stats: listStats(metrics),
     series: listSeries(metrics, record.events),
   };
 };

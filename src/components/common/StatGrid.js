@@ -5,7 +5,7 @@ import AppText from './AppText';
 
 const MAX_COLUMN_VALUE_LENGTH = 8;
 
-/** Shows `{ label, value, testID }` figures in three columns. A long value gets a row. */
+/** Shows `{ label, value, testID }` stats in three columns. A long value gets a row. */
 const StatGrid = ({ stats }) => (
   <View style={styles.grid}>
     {stats.map(({ label, value, testID }) => {

@@ -1,4 +1,5 @@
 import { BEFORE_START_REASON } from '../../domain/commands/eventCorrections';
+import { useEventTextFields } from '../../hooks/useEventTextFields';
 import { useRecord } from '../../hooks/useRecord';
 import { useSheetSubmit } from '../../hooks/useSheetSubmit';
 import { validateFields } from '../../hooks/useTextField';
@@ -6,7 +7,7 @@ import { useTimeField } from '../../hooks/useTimeField';
 import AppText from '../common/AppText';
 import Sheet from '../dialogs/Sheet';
 import { createConfirmButton } from '../dialogs/SheetButtons';
-import EventTextFields, { useEventTextFields } from '../events/EventTextFields';
+import EventTextFields from '../events/EventTextFields';
 import TimeField from './TimeField';
 
 /**

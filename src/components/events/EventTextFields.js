@@ -1,10 +1,7 @@
 import { LIST_KINDS } from '../../constants/defaultLists';
 import { MAX_DETAIL_LENGTH, MAX_LABEL_LENGTH } from '../../constants/limits';
 import { CAUSE_STATUSES } from '../../constants/reversibleCauses';
-import { parseEventDetail } from '../../domain/input/eventDetail';
 import { COMMON_JOULES, formatJoules } from '../../domain/input/joules';
-import { parseName } from '../../domain/input/text';
-import { useTextField } from '../../hooks/useTextField';
 import ChipGroup from '../common/ChipGroup';
 import TextField from '../common/TextField';
 
@@ -19,14 +16,6 @@ const DETAIL_PRESETS = {
   shock: COMMON_JOULES.map(formatJoules),
   reversible_cause: CAUSE_STATUSES,
 };
-
-/** Returns the `labelField` and `detailField` of an event or draft. */
-export const useEventTextFields = ({ type, label, detail = '' }) => ({
-  type,
-  isLabelRequired: label === '',
-  labelField: useTextField(label, parseName),
-  detailField: useTextField(detail, text => parseEventDetail(type, text)),
-});
 
 const EventTextFields = ({
   fields,

@@ -9,7 +9,7 @@ import AppText from '../common/AppText';
 import ProgressBar from '../common/ProgressBar';
 import Row from '../common/Row';
 
-const getFigures = (record, nowMs) => {
+const getProgressValues = (record, nowMs) => {
   const { phase, cycleCount, remainingMs, intervalMs } = getCprTimer(
     record,
     nowMs,
@@ -22,7 +22,8 @@ const getFigures = (record, nowMs) => {
 };
 
 const CprProgress = ({ tone, sizes }) => {
-  const { progress, cycleCount, fractionPercent } = useLiveValue(getFigures);
+  const { progress, cycleCount, fractionPercent } =
+    useLiveValue(getProgressValues);
   return (
     <Row style={[styles.row, { marginTop: sizes.cardPadding / 2 }]}>
       {progress !== null && (

@@ -15,7 +15,7 @@ import Icon from '../common/Icon';
 import Row from '../common/Row';
 import OutcomeBadge from './OutcomeBadge';
 
-const Figure = ({ icon, color, text }) => (
+const IconStat = ({ icon, color, text }) => (
   <Row gap={SPACING.xs}>
     <Icon name={icon} size={18} color={color} />
     <AppText size={15}>{text}</AppText>
@@ -46,18 +46,18 @@ const LogRowContent = ({ code }) => {
           {description}
         </AppText>
       )}
-      <View style={styles.figures}>
-        <Figure
+      <View style={styles.stats}>
+        <IconStat
           icon="timer-outline"
           color="secondaryText"
           text={formatDuration(getLogDurationMs(code))}
         />
-        <Figure
+        <IconStat
           icon="flash"
           color="shock"
           text={formatCount(code.shockCount, 'shock')}
         />
-        <Figure
+        <IconStat
           icon="needle"
           color="medication"
           text={`${code.epiCount} epi`}
@@ -69,7 +69,7 @@ const LogRowContent = ({ code }) => {
 
 const styles = StyleSheet.create({
   title: { flex: 1 },
-  figures: {
+  stats: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: 20,

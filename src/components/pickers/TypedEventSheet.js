@@ -1,12 +1,13 @@
 import { useState } from 'react';
 
 import { logEvent } from '../../domain/commands/liveCommands';
+import { useEventTextFields } from '../../hooks/useEventTextFields';
 import { useSheetSubmit } from '../../hooks/useSheetSubmit';
 import { validateFields } from '../../hooks/useTextField';
 import { runCommand } from '../../store/thunks/codeThunks';
 import Sheet from '../dialogs/Sheet';
 import { createConfirmButton } from '../dialogs/SheetButtons';
-import EventTextFields, { useEventTextFields } from '../events/EventTextFields';
+import EventTextFields from '../events/EventTextFields';
 
 /** Logs a typed dose or, when `label` is empty, a typed name, at the time it opened. */
 const TypedEventSheet = ({ codeId, type, label }) => {

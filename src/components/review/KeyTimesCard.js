@@ -8,7 +8,7 @@ import Row from '../common/Row';
 import StatGrid from '../common/StatGrid';
 
 const KeyTimesCard = ({ record }) => {
-  const { figures, series } = formatKeyTimes(record);
+  const { stats, series } = formatKeyTimes(record);
   return (
     <Card isPadded>
       <Row style={styles.header}>
@@ -18,9 +18,9 @@ const KeyTimesCard = ({ record }) => {
         <AppText variant="secondary">as logged</AppText>
       </Row>
       <StatGrid
-        stats={figures.map(figure => ({
-          ...figure,
-          testID: `metric-${figure.id}`,
+        stats={stats.map(stat => ({
+          ...stat,
+          testID: `metric-${stat.id}`,
         }))}
       />
       <Divider bold />

@@ -20,7 +20,7 @@ import KeyTimesCard from './KeyTimesCard';
 import SummaryCard from './SummaryCard';
 import TimelineCard from './TimelineCard';
 
-// Figures stand in three columns, and each event row has four.
+// Stats are in three columns, and each event row has four.
 const MAX_TEXT_SCALE = 1.3;
 
 const ReviewRow = memo(function ReviewRow(rowProps) {

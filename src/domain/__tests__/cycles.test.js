@@ -10,19 +10,21 @@ import { logDueCycles, logEvent, undoEvent } from '../commands/liveCommands';
 
 const RUNNING_RECORD = buildRecord([[0, 'cpr_start']]);
 
-const syncAt = (record, offset, settings) =>
+const logCyclesAt = (record, offset, settings) =>
   applyCommandAt(record, offset, logDueCycles, null, { settings });
 
 const listCycles = record => listOffsetsSec(record, 'cpr_cycle');
 
 test('stamps missed cycles at their true boundaries', () => {
-  expect(listCycles(syncAt(RUNNING_RECORD, '06:30'))).toEqual([120, 240, 360]);
+  expect(listCycles(logCyclesAt(RUNNING_RECORD, '06:30'))).toEqual([
+    120, 240, 360,
+  ]);
 });
 
 test('returns the same record when no cycle is due', () => {
-  const record = syncAt(RUNNING_RECORD, '06:30');
+  const record = logCyclesAt(RUNNING_RECORD, '06:30');
 
-  expect(syncAt(record, '06:31')).toBe(record);
+  expect(logCyclesAt(record, '06:31')).toBe(record);
 });
 
 test('does not count a pause toward a cycle', () => {
@@ -32,7 +34,7 @@ test('does not count a pause toward a cycle', () => {
     [100, 'cpr_start'],
   ]);
 
-  expect(listCycles(syncAt(record, 200))).toEqual([160]);
+  expect(listCycles(logCyclesAt(record, 200))).toEqual([160]);
 });
 
 test('logs a due cycle before an event at the same instant', () => {
@@ -53,7 +55,7 @@ test('begins a new cycle at a restart', () => {
     [50, 'cpr_restart'],
   ]);
 
-  expect(listCycles(syncAt(record, 200))).toEqual([170]);
+  expect(listCycles(logCyclesAt(record, 200))).toEqual([170]);
 });
 
 test.each([
@@ -71,7 +73,7 @@ test.each([
       { settings },
     );
 
-    expect(listCycles(syncAt(record, 200))).toEqual(expectedCycles);
+    expect(listCycles(logCyclesAt(record, 200))).toEqual(expectedCycles);
   },
 );
 
@@ -91,9 +93,11 @@ test('regenerates the cycle that an undone pause had delayed', () => {
 describe('an interval changed during a code', () => {
   test('keeps logged cycles and applies to the current one', () => {
     const settings = { cprIntervalSec: 180 };
-    const record = syncAt(RUNNING_RECORD, 130, settings);
+    const record = logCyclesAt(RUNNING_RECORD, 130, settings);
 
-    expect(listCycles(syncAt(record, 500, settings))).toEqual([120, 300, 480]);
+    expect(listCycles(logCyclesAt(record, 500, settings))).toEqual([
+      120, 300, 480,
+    ]);
   });
 
   test('adds one cycle at once when the new interval has passed several times', () => {
@@ -101,9 +105,9 @@ describe('an interval changed during a code', () => {
       settings: { cprIntervalSec: 300 },
     });
 
-    expect(listCycles(syncAt(record, 250, { cprIntervalSec: 60 }))).toEqual([
-      250,
-    ]);
+    expect(
+      listCycles(logCyclesAt(record, 250, { cprIntervalSec: 60 })),
+    ).toEqual([250]);
   });
 
   test('adds that cycle during a pause too', () => {
@@ -112,14 +116,14 @@ describe('an interval changed during a code', () => {
       [100, 'cpr_pause'],
     ]);
 
-    expect(listCycles(syncAt(record, 105, { cprIntervalSec: 60 }))).toEqual([
-      105,
-    ]);
+    expect(
+      listCycles(logCyclesAt(record, 105, { cprIntervalSec: 60 })),
+    ).toEqual([105]);
   });
 });
 
 test('logs no cycle from two hours after the last user event', () => {
-  const record = syncAt(RUNNING_RECORD, 30 * 24 * 3600);
+  const record = logCyclesAt(RUNNING_RECORD, 30 * 24 * 3600);
 
   expect(listCycles(record).at(-1)).toBe(7080);
 });
@@ -129,7 +133,7 @@ test('logs no cycle beyond the event limit', () => {
     type: 'cpr_start',
   });
 
-  expect(listCycles(syncAt(record, 600))).toEqual([120]);
+  expect(listCycles(logCyclesAt(record, 600))).toEqual([120]);
 });
 
 test('gives each missed cycle the UTC offset of its own time', () => {

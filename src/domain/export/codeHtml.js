@@ -29,10 +29,10 @@ const renderHeader = (record, clock24h) => `
 </header>`;
 
 const renderKeyTimes = record => {
-  const { figures, series } = formatKeyTimes(record);
+  const { stats, series } = formatKeyTimes(record);
   return `
 <h2>Key times <small>as logged in Pulsemark</small></h2>
-<div class="figures">${renderFields(figures)}</div>
+<div class="stats">${renderFields(stats)}</div>
 ${renderFields(series)}`;
 };
 

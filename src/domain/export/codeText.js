@@ -14,8 +14,8 @@ const formatEventLine = ({ event, elapsed, clockTime, flags }) => {
 };
 
 const listKeyTimeLines = record => {
-  const { figures, series } = formatKeyTimes(record);
-  return [...figures, ...series].map(formatFieldLine);
+  const { stats, series } = formatKeyTimes(record);
+  return [...stats, ...series].map(formatFieldLine);
 };
 
 export const buildCodeText = (record, clock24h) =>

@@ -11,8 +11,8 @@ header { display: flex; align-items: flex-start; }
 .patient-label { width: 270px; height: 130px; margin-right: 2px; padding: 6px; border: 1px solid black; }
 .field { display: flex; padding: 2px 0; }
 .field span { flex: 0 0 120px; padding-right: 6px; }
-.figures { display: flex; flex-wrap: wrap; margin-bottom: 6px; }
-.figures .field { width: 33%; }
+.stats { display: flex; flex-wrap: wrap; margin-bottom: 6px; }
+.stats .field { width: 33%; }
 .unbroken, tr { page-break-inside: avoid; }
 svg { display: block; width: 100%; font-weight: bold; }
 .signature { display: flex; margin-top: 36px; }

@@ -12,6 +12,7 @@ import {
 } from '../../../test/randomOperations';
 import { isCodeStale } from '../../domain/staleCode';
 import { selectRecord } from '../selectors';
+import { serializeRecord } from '../serializeRecord';
 import { deleteCode, runCommand, startCode } from '../thunks/codeThunks';
 import { loadLogEvents } from '../thunks/logThunks';
 import { setSetting } from '../thunks/preferenceThunks';
@@ -125,6 +126,9 @@ const checkRecord = (model, { code, events }) => {
     ['shock', 'epi', 'cpr_cycle'].map(type => listTimes(type).length),
   );
   expect(new Set(events.map(event => event.id)).size).toBe(events.length);
+  expect(serializeRecord({ code, events })[`events:${code.id}`]).toBe(
+    JSON.stringify(events),
+  );
   if (!model.hasClockMovedBackward) {
     const times = visibleEvents.map(event => event.at);
     expect(times.join()).toBe([...times].sort().join());

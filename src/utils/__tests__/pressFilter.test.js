@@ -26,7 +26,7 @@ test.each([
     true,
   ],
   [
-    'a control that replaced it under the finger',
+    'a control that replaced it at the same position',
     { controlId: 'rosc', timeMs: 5400, x: 118 },
     false,
   ],

@@ -28,18 +28,18 @@ const readListLabel = label => {
 describe.each([
   ['a note in the code CSV', readCsvNote],
   ['a label in the list CSV', readListLabel],
-])('%s', (_description, readBack) => {
+])('%s', (_description, roundTripText) => {
   test.each([...PLAIN_TEXTS, 'line one\r\nline two'])(
-    'reads back as %j',
+    'round-trips as %j',
     text => {
-      expect(readBack(text)).toBe(text);
+      expect(roundTripText(text)).toBe(text);
     },
   );
 
   test.each(['=1+1', '+1', '-1', '@SUM(A1)', '=1+1\nsecond line'])(
     'is not a formula for %j',
     text => {
-      expect(readBack(text)).toBe(`'${text}`);
+      expect(roundTripText(text)).toBe(`'${text}`);
     },
   );
 });

@@ -45,7 +45,7 @@ const createOffsetsArbitrary = minLength =>
 const toTransitionSteps = (offsets, types) =>
   offsets.map((offset, index) => [offset, types[index % types.length]]);
 
-const playUntilEnd = steps =>
+const buildRecordAtEnd = steps =>
   buildRecord([
     ...[...steps].sort((left, right) => left[0] - right[0]),
     [END_SEC, logDueCycles],
@@ -77,7 +77,7 @@ test('a shock, dose or rhythm entered late gives the counts and timers of one en
       const [offset, type, fields] = lateStep;
 
       const lateRecord = applyCommandAt(
-        playUntilEnd(steps),
+        buildRecordAtEnd(steps),
         END_SEC,
         addEarlierEvent,
         {
@@ -87,7 +87,7 @@ test('a shock, dose or rhythm entered late gives the counts and timers of one en
       );
 
       expect(getObservableState(lateRecord)).toEqual(
-        getObservableState(playUntilEnd([...steps, lateStep])),
+        getObservableState(buildRecordAtEnd([...steps, lateStep])),
       );
     },
   );
@@ -101,7 +101,7 @@ test('a pause entered late gives the cycles of one entered on time', () => {
     const stepsWithoutPause = [steps[0], ...steps.slice(3)];
 
     const lateRecord = applyCommandAt(
-      playUntilEnd(stepsWithoutPause),
+      buildRecordAtEnd(stepsWithoutPause),
       END_SEC,
       addEarlierEvent,
       {
@@ -112,7 +112,7 @@ test('a pause entered late gives the cycles of one entered on time', () => {
     );
 
     expect(listOffsetsSec(lateRecord, 'cpr_cycle')).toEqual(
-      listOffsetsSec(playUntilEnd(steps), 'cpr_cycle'),
+      listOffsetsSec(buildRecordAtEnd(steps), 'cpr_cycle'),
     );
   });
 
@@ -121,7 +121,7 @@ test('a pause entered late gives the cycles of one entered on time', () => {
 
 test('without a restart, the remaining time is the interval minus CPR time modulo the interval', () => {
   const property = fc.property(createOffsetsArbitrary(0), offsets => {
-    const record = playUntilEnd(
+    const record = buildRecordAtEnd(
       toTransitionSteps(offsets, ['cpr_start', 'cpr_pause']),
     );
     const { cprAccumulatedMs, cprRunning, cprSegmentStartedAt } = record.code;

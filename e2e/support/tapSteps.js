@@ -35,7 +35,7 @@ const listTaps = (type, { label, detail, outcome } = {}) =>
   })[type];
 
 /** Logs `steps`, in the form that `buildRecord` takes, by tapping the screen. */
-export const playSteps = async (page, steps) => {
+export const tapSteps = async (page, steps) => {
   for (const [offset, type, fields] of steps) {
     for (const [name, deltaMs] of listTaps(type, fields)) {
       await tapButtonAt(page, name, getTimeMs(offset) + deltaMs);
