@@ -4,9 +4,11 @@ import { enableScreens } from 'react-native-screens';
 import App from '../src/App';
 import { fillEmptyStorage } from './sampleData';
 import { createBrowserServices } from './services/createBrowserServices';
+import { suppressRetargetedClicks } from './syntheticClicks';
 
 // Hides inactive tabs, as the library does by default on a phone.
 enableScreens();
+suppressRetargetedClicks();
 
 const services = createBrowserServices();
 

@@ -86,3 +86,24 @@ test('a sheet ignores presses for its first 300 ms', async ({ page }) => {
     /Code endedTransferred/,
   ]);
 });
+
+test('the tap that opens a log sends no click to Log detail', async ({
+  page,
+}) => {
+  await launchApp(page, { entries: SAVED_ENTRIES });
+  await openTab(page, 'logs');
+  const clicks = await page.evaluateHandle(() => {
+    const targetNames = [];
+    document.body.addEventListener(
+      'click',
+      event => targetNames.push(event.target.tagName),
+      true,
+    );
+    return targetNames;
+  });
+
+  await page.getByTestId('log-row').first().tap();
+  await page.getByText('Key times').waitFor();
+
+  expect(await clicks.jsonValue()).toEqual([]);
+});
