@@ -80,6 +80,19 @@ describe('the schedule', () => {
     expect(notificationScheduler.alerts).toBe(alerts);
   });
 
+  test('is retried at the next event after a failure', async () => {
+    const services = await renderRunningCode();
+    const replaceAlerts = jest
+      .spyOn(services.notificationScheduler, 'replaceAlerts')
+      .mockRejectedValue(new Error('Simulated scheduling failure'));
+    await pressButtons('Epinephrine');
+    replaceAlerts.mockRestore();
+
+    await pressButtons('VF');
+
+    expect(getSchedule(services)).toMatchObject({ epinephrine: 300 });
+  });
+
   test('gains a cycle when an event postpones the stale time', async () => {
     const services = await renderRunningCode({
       steps: [[0, 'cpr_start']],

@@ -17,9 +17,11 @@ import ForegroundAlerts from './ForegroundAlerts';
 
 const selectScheduleKey = state => {
   const record = selectActiveRecord(state);
-  return (
-    record && getAlertScheduleKey(record, selectSettings(state).epiIntervalSec)
-  );
+  // After a failure, every change of the record is a retry.
+  if (record === null || state.device.isAlertSchedulingFailing) {
+    return record;
+  }
+  return getAlertScheduleKey(record, selectSettings(state).epiIntervalSec);
 };
 
 /** Keeps the notifications scheduled, and runs the on-screen alerts of a live code. */
