@@ -35,7 +35,7 @@ const NO_ALERTS_NOTICE = {
 };
 
 const selectShowsNoAlertsNotice = state =>
-  // A short window has no room for this beside a failure.
+  // A short window cannot fit NO_ALERTS_NOTICE with VisualPulse or SaveFailureNotice.
   !state.device.isAudioUnavailable &&
   !state.storage.isWriteFailing &&
   state.device.notificationPermission !== null &&

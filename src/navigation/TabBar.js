@@ -36,7 +36,7 @@ const TabBar = ({ state: { routes, index }, navigation, insets }) => {
 
   return (
     <MaxTextScaleContext value={MAX_TEXT_SCALE}>
-      <SaveFailureNotice />
+      <SaveFailureNotice isCodeTab={isCodeTab} />
       {record && (
         <RunningCodeBar
           record={record}

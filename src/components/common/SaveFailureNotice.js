@@ -11,9 +11,9 @@ import Notice from './Notice';
 const MAX_COMPACT_TEXT_SCALE = 0.95;
 const MAX_TEXT_SCALE = 1.1;
 
-const SaveFailureNotice = () => {
+const SaveFailureNotice = ({ isCodeTab }) => {
   const fillStyle = useFillStyle('background');
-  const { isCompact } = useWindowLayout();
+  const isCompact = useWindowLayout().isCompact && isCodeTab;
   const isWriteFailing = useSelector(state => state.storage.isWriteFailing);
 
   return isWriteFailing ? (

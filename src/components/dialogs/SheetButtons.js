@@ -6,8 +6,15 @@ import Row from '../common/Row';
 /** Each of `buttons` holds the props of one Button. */
 const SheetButtons = ({ buttons }) => (
   <Row style={styles.row}>
-    {buttons.map(buttonProps => (
-      <Button key={buttonProps.label} style={styles.button} {...buttonProps} />
+    {buttons.map((buttonProps, index) => (
+      <Button
+        key={buttonProps.label}
+        style={[
+          styles.button,
+          index === buttons.length - 1 && styles.lastButton,
+        ]}
+        {...buttonProps}
+      />
     ))}
   </Row>
 );
@@ -21,7 +28,9 @@ export const createConfirmButton = (label, onPress) => ({
 
 const styles = StyleSheet.create({
   row: { alignItems: 'stretch' },
-  button: { flexGrow: 1, flexShrink: 1, minHeight: 50 },
+  button: { flexGrow: 1, minHeight: 50 },
+  // Only its label can have several words. Yoga breaks a single word that shrinks.
+  lastButton: { flexShrink: 1 },
 });
 
 export default SheetButtons;

@@ -1,12 +1,15 @@
-import { memo } from 'react';
+import { memo, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
 
 import { SPACING } from '../../config/theme';
 import { useOpenDialog } from '../../context/DialogContext';
+import { WindowSizeContext } from '../../context/WindowSizeContext';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
 import Row from '../common/Row';
+
+const MIN_WIDTH_WITH_ICONS = 360;
 
 export const EventListTitle = memo(function EventListTitle() {
   return (
@@ -19,6 +22,7 @@ export const EventListTitle = memo(function EventListTitle() {
 /** Each of `actions` is `{ label, icon, dialog }`. */
 const EventListHeader = ({ title = <EventListTitle />, actions }) => {
   const openDialog = useOpenDialog();
+  const hasIcons = useContext(WindowSizeContext).width >= MIN_WIDTH_WITH_ICONS;
   return (
     <>
       <Row gap={0} style={styles.row}>
@@ -27,7 +31,7 @@ const EventListHeader = ({ title = <EventListTitle />, actions }) => {
           <Button
             key={label}
             label={label}
-            icon={icon}
+            icon={hasIcons ? icon : undefined}
             variant="text"
             isSmall
             onPress={() => openDialog(dialog)}

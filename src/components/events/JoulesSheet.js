@@ -69,13 +69,7 @@ const JoulesSheet = ({ event }) => {
       title={`Shock logged at ${formatDuration(event.offsetMs)}`}
       subtitle="How many joules?"
       headerAction={
-        canUndo ? (
-          <UndoButton
-            event={event}
-
-            onUndone={closeDialog}
-          />
-        ) : null
+        canUndo ? <UndoButton event={event} onUndone={closeDialog} /> : null
       }
       // At a larger size the sheet would cover live controls.
       maxTextScale={1}

@@ -57,7 +57,7 @@ const EventFeed = ({ codeId }) => {
           <FeedRows
             codeId={codeId}
             rowCount={rowCount}
-            onEntry={scrollToNewestRow}
+            onEventEntered={scrollToNewestRow}
           />
         </ScrollView>
       </FeedProvider>

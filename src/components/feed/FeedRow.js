@@ -9,7 +9,7 @@ import EventRow from '../events/EventRow';
 import UndoButton from '../events/UndoButton';
 import { useOpenJoulesSheet } from '../events/useOpenJoulesSheet';
 
-/** Returns what the end of a row shows: nothing in the first render of a new row. */
+/** Returns `{ hasUndo, hasAddEnergy, hasClockTime }`, all unset in the first render of a new row. */
 const useRowControls = event => {
   const { events, promptEventId, rowUndoEvent } = useContext(FeedContext);
   if (!events.includes(event)) {
@@ -47,7 +47,7 @@ const RowButtons = ({ event }) => {
   );
 };
 
-// Only the two small parts read the context, so moving Undo renders no row.
+// Only RowClockTime and RowButtons read the context, so moving Undo renders no row.
 const FeedRow = ({ pauseMs, isUnsaved, clock24h, ...entry }) => (
   <EventRow
     entry={entry}

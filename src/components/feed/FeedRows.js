@@ -11,8 +11,8 @@ import { selectClock24h, selectUnsavedIds } from '../../store/selectors';
 import AppText from '../common/AppText';
 import FeedRow from './FeedRow';
 
-/** The newest `rowCount` rows. Calls `onEntry` when the user enters an event. */
-const FeedRows = ({ codeId, rowCount, onEntry }) => {
+/** The newest `rowCount` rows. Calls `onEventEntered` when the user enters an event. */
+const FeedRows = ({ codeId, rowCount, onEventEntered }) => {
   const { code, events } = useRecord(codeId);
   const clock24h = useSelector(selectClock24h);
   const unsavedIds = useSelector(selectUnsavedIds);
@@ -25,9 +25,9 @@ const FeedRows = ({ codeId, rowCount, onEntry }) => {
     listLogEntries(deferredEvents).length - rowCount,
   );
 
-  const reportEntry = useEffectEvent(onEntry);
+  const reportEnteredEvent = useEffectEvent(onEventEntered);
   useEffect(() => {
-    reportEntry();
+    reportEnteredEvent();
   }, [code.lastEnteredEventId]);
 
   if (entries.length === 0) {

@@ -1,40 +1,33 @@
 import { StyleSheet } from 'react-native';
 
 import { RADIUS, SPACING } from '../../config/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useUndo } from '../../hooks/useUndo';
-import { useWindowLayout } from '../../hooks/useWindowLayout';
+import { formatDuration } from '../../utils/formatTime';
 import AppText from '../common/AppText';
-import Icon from '../common/Icon';
-import Row from '../common/Row';
 import Touchable from '../common/Touchable';
 
 /** Undo for an `event` whose row is out of view. It names that event. */
 const HeaderUndoButton = ({ event }) => {
   const { remainingSec, runUndo } = useUndo(event);
-  const { isCompact } = useWindowLayout();
+  const description = `${event.label} at ${formatDuration(event.offsetMs)}`;
+  useAnnouncement(`Added ${description}.`);
   const label = `Undo ${Math.max(1, remainingSec)}`;
 
   return (
     <Touchable
       aria-label={label}
-      accessibilityHint={`Removes ${event.label}`}
+      accessibilityHint={`Removes ${description}`}
       background="primaryContainer"
       onPress={runUndo}
       style={styles.button}
     >
-      <Row gap={SPACING.xs}>
-        {!isCompact && <Icon name="undo-variant" size={16} />}
-        <AppText
-          variant="control"
-          color="primary"
-          maxScale={1}
-          numberOfLines={1}
-        >
-          {label}
-        </AppText>
-      </Row>
+      <AppText variant="control" color="primary" maxScale={1} numberOfLines={1}>
+        {label}
+      </AppText>
+
       <AppText variant="caption" size={12} maxScale={1} numberOfLines={1}>
-        {event.label}
+        {description}
       </AppText>
     </Touchable>
   );
@@ -43,6 +36,7 @@ const HeaderUndoButton = ({ event }) => {
 const styles = StyleSheet.create({
   button: {
     flex: 1,
+    minWidth: 64,
     justifyContent: 'center',
     paddingLeft: SPACING.sm,
     borderRadius: RADIUS.control,

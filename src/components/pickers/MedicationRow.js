@@ -39,7 +39,6 @@ const styles = StyleSheet.create({
   row: {
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
-    rowGap: 0,
     paddingVertical: 2,
   },
   name: { flexGrow: 1, justifyContent: 'center', maxWidth: '100%' },

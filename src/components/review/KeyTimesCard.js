@@ -1,6 +1,7 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
+import { SPACING } from '../../config/theme';
 import { formatKeyTimes } from '../../domain/keyTimes';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
@@ -25,7 +26,7 @@ const KeyTimesCard = ({ record }) => {
       />
       <Divider bold />
       {series.map(({ id, label, value }) => (
-        <Row key={id} accessible style={styles.series}>
+        <View key={id} accessible style={styles.series}>
           <AppText variant="label" style={styles.seriesText}>
             {label}
           </AppText>
@@ -36,7 +37,7 @@ const KeyTimesCard = ({ record }) => {
           >
             {value}
           </AppText>
-        </Row>
+        </View>
       ))}
     </Card>
   );
@@ -45,7 +46,14 @@ const KeyTimesCard = ({ record }) => {
 const styles = StyleSheet.create({
   header: { justifyContent: 'space-between' },
   // A long value wraps below its label.
-  series: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 2 },
+  series: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: 2,
+  },
   seriesText: { maxWidth: '100%' },
 });
 

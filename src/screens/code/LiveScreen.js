@@ -41,7 +41,7 @@ const LiveScreen = ({ codeId }) => {
             { gap, paddingVertical: gap },
           ]}
         >
-          <View style={[isWide && styles.wideControls, { gap }]}>
+          <View style={[isWide && styles.fill, { gap }]}>
             <CprCard sizes={sizes} />
             <View style={[!sizes.isStacked && styles.row, { gap }]}>
               <ShockCard codeId={codeId} sizes={sizes} />
@@ -50,7 +50,7 @@ const LiveScreen = ({ codeId }) => {
             <RhythmRow sizes={sizes} />
             <ActionRow codeId={codeId} sizes={sizes} />
           </View>
-          <View style={[styles.fill, isWide && styles.wideFeed, { gap }]}>
+          <View style={[isWide ? styles.wideFeed : styles.fill, { gap }]}>
             <EventFeed codeId={codeId} />
             <LiveNotices sizes={sizes} />
           </View>
@@ -64,8 +64,8 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   body: { flex: 1, paddingHorizontal: SPACING.md, overflow: 'hidden' },
   row: { flexDirection: 'row' },
-  wideControls: { flex: 1.15 },
-  wideFeed: { minWidth: 336 },
+  // Not flex: Yoga, unlike CSS, adds an item's share of the free space to its minWidth.
+  wideFeed: { width: '46%', minWidth: 336 },
 });
 
 export default LiveScreen;
