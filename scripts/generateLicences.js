@@ -5,9 +5,10 @@ const { buildBundle, PLATFORMS } = require('./native/bundle');
 
 const PACKAGE_DIRECTORY_PATTERN = /^.*node_modules\/(@[^/]+\/)?[^/]+/;
 
-/** Joins the lines of each paragraph, so that the text wraps at any width. */
+/** Joins the lines of each paragraph, and drops horizontal rules, so that the text wraps at any width. */
 const readParagraphs = filePath =>
   readFileSync(filePath, 'utf8')
+    .replace(/^-{5,}\s*$/gm, '')
     .trim()
     .split(/\n\s*\n/)
     .map(paragraph => paragraph.trim().replace(/\s+/g, ' '))

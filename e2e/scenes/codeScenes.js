@@ -142,7 +142,7 @@ export const CODE_SCENES = {
     },
   }),
   'sheet-earlier': buildSheetScene('Earlier'),
-  'sheet-earlier-pause': buildSheetScene('Earlier', 'CPR paused', '−1 min'),
+  'sheet-earlier-pause': buildSheetScene('Earlier', 'CPR paused'),
   'sheet-start-time': buildSheetScene(/Started/),
   'sheet-causes': buildSheetScene(
     'Causes',

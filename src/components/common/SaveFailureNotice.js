@@ -20,7 +20,9 @@ const SaveFailureNotice = ({ isCodeTab }) => {
     <MaxTextScaleContext
       value={isCompact ? MAX_COMPACT_TEXT_SCALE : MAX_TEXT_SCALE}
     >
-      <View style={[styles.container, fillStyle]}>
+      <View
+        style={[styles.container, !isCodeTab && styles.topPadding, fillStyle]}
+      >
         <Notice
           message="Could not save — event kept in memory, retrying"
           style={isCompact && styles.compactNotice}
@@ -32,6 +34,7 @@ const SaveFailureNotice = ({ isCodeTab }) => {
 
 const styles = StyleSheet.create({
   container: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.xs },
+  topPadding: { paddingTop: SPACING.xs },
   compactNotice: { minHeight: 26 },
 });
 

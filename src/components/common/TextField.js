@@ -79,7 +79,7 @@ const TextField = ({
             {...inputProps}
           />
           {Boolean(suffix) && (
-            <AppText variant="secondary" style={styles.suffix}>
+            <AppText variant="secondary" maxScale={1} style={styles.suffix}>
               {suffix}
             </AppText>
           )}

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { SPACING } from '../../config/theme';
 import Button from '../common/Button';
 import Row from '../common/Row';
 
@@ -28,7 +29,7 @@ export const createConfirmButton = (label, onPress) => ({
 
 const styles = StyleSheet.create({
   row: { alignItems: 'stretch' },
-  button: { flexGrow: 1, minHeight: 50 },
+  button: { flexGrow: 1, minHeight: 50, paddingHorizontal: SPACING.md },
   // Only its label can have several words. Yoga breaks a single word that shrinks.
   lastButton: { flexShrink: 1 },
 });

@@ -17,13 +17,7 @@ import CorrectEventSheet from '../corrections/CorrectEventSheet';
 export const MIN_ROW_HEIGHT = 52;
 const MAX_INLINE_DETAIL_LENGTH = 12;
 
-const EventDescription = ({
-  entry,
-  pauseMs,
-  isUnsaved,
-  clock24h,
-  labelLineCount,
-}) => {
+const EventDescription = ({ entry, pauseMs, isUnsaved, clock24h }) => {
   const { event } = entry;
   const detail = joinParts(
     [pauseMs !== null && formatSeconds(pauseMs), event.detail],
@@ -36,7 +30,6 @@ const EventDescription = ({
     <View style={styles.description}>
       <AppText
         weight={EVENT_APPEARANCE[event.type].isRoutine ? 'regular' : 'semiBold'}
-        numberOfLines={labelLineCount}
         style={styles.label}
       >
         {event.label}

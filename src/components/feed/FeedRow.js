@@ -54,7 +54,6 @@ const FeedRow = ({ pauseMs, isUnsaved, clock24h, ...entry }) => (
     pauseMs={pauseMs}
     isUnsaved={isUnsaved}
     clock24h={clock24h}
-    labelLineCount={2}
     trailingText={<RowClockTime event={entry.event} clock24h={clock24h} />}
     controls={<RowButtons event={entry.event} />}
   />

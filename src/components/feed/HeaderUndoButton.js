@@ -27,7 +27,7 @@ const HeaderUndoButton = ({ event }) => {
       </AppText>
 
       <AppText variant="caption" size={12} maxScale={1} numberOfLines={1}>
-        {description}
+        {event.label}
       </AppText>
     </Touchable>
   );

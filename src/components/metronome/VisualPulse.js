@@ -32,7 +32,7 @@ const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
     flexShrink: 1,
-    minHeight: 26,
+    minHeight: 23,
     overflow: 'hidden',
     borderRadius: RADIUS.control,
   },

@@ -38,9 +38,11 @@ const BoundaryButton = ({ codeId, boundary, at, utcOffsetMin }) => {
       }
       style={styles.boundary}
     >
-      <AppText variant="label">{capitalizeText(boundary)}</AppText>
+      <AppText variant="label" maxScale={1}>
+        {capitalizeText(boundary)}
+      </AppText>
       <Row gap={SPACING.xs}>
-        <AppText variant="title" style={styles.boundaryTime}>
+        <AppText variant="title" maxScale={1.15} style={styles.boundaryTime}>
           {formatClockTime(at, utcOffsetMin, clock24h)}
         </AppText>
         <Icon name="pencil-outline" size={16} />
@@ -151,7 +153,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     justifyContent: 'center',
     minWidth: '33.3%',
-    paddingRight: SPACING.sm,
+    paddingRight: 10,
   },
   boundaryTime: { flexShrink: 1 },
 });

@@ -73,6 +73,7 @@ const StepperRow = ({ name, title, description, formatValue = String }) => {
         aria-live="polite"
         variant="title"
         size={20}
+        maxScale={1.15}
         style={styles.value}
       >
         {formatValue(value)}
