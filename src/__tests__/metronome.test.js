@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import {
   advanceTime,
+  listRowTexts,
   openTab,
   pressButtons,
   pressElement,
@@ -126,9 +127,7 @@ describe('the visual pulse', () => {
       audio.playerProps.onUserPause();
     });
 
-    expect(screen.getByTestId('visual-pulse')).toHaveTextContent(
-      'Audio unavailable.',
-    );
+    expect(listRowTexts('visual-pulse')).toEqual(['Audio unavailable.']);
   });
 
   test('appears when playback never starts', async () => {

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useTheme } from 'react-native-paper';
+import { Divider, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '../../config/theme';
@@ -38,6 +38,8 @@ const Sheet = ({
   const { closeDialog } = useCurrentDialog();
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
   const scrollViewRef = useRef(null);
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
   useAnnouncement(title);
 
   useEffect(() => {
@@ -55,6 +57,8 @@ const Sheet = ({
   ];
   const footerButtons = isConfirmingClose ? discardButtons : buttons;
   const hasFooter = Boolean(footerButtons || error);
+  // The tolerance absorbs rounding to physical pixels.
+  const isScrollable = contentHeight > viewportHeight + 2;
   const bottomPadding = { paddingBottom: insets.bottom + SPACING.md };
 
   return (
@@ -85,10 +89,13 @@ const Sheet = ({
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
+          onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
+          onContentSizeChange={(_width, height) => setContentHeight(height)}
           contentContainerStyle={[styles.body, !hasFooter && bottomPadding]}
         >
           {children}
         </ScrollView>
+        {hasFooter && isScrollable && <Divider bold />}
         {hasFooter && (
           <View style={[styles.footer, bottomPadding]}>
             <ErrorText error={error} />

@@ -14,7 +14,7 @@ const BACKDROP_OPACITY = 0.45;
 
 /** The surface of a sheet, with its backdrop and its response to Android Back. */
 const SheetModal = ({ label, onRequestClose, children }) => {
-  const { colors, isMotionReduced } = useTheme();
+  const { colors, dark, isMotionReduced } = useTheme();
   const { isWide } = useWindowLayout();
   const { hasBackdrop } = useCurrentDialog();
   // An overlay absorbs the second half of the double tap that opened the sheet.
@@ -61,7 +61,11 @@ const SheetModal = ({ label, onRequestClose, children }) => {
           style={[
             styles.sheet,
             isWide && !hasBackdrop && styles.besideControls,
-            { backgroundColor: colors.surface },
+            dark && !hasBackdrop && styles.outlined,
+            {
+              backgroundColor: colors.surface,
+              borderColor: colors.headerOutline,
+            },
           ]}
         >
           {children}
@@ -87,7 +91,9 @@ const styles = StyleSheet.create({
     borderTopRightRadius: RADIUS.sheet,
     boxShadow: SHEET_SHADOW,
   },
-  besideControls: { alignSelf: 'flex-end', maxWidth: 356 },
+  // In the dark theme a shadow does not separate the sheet from the cards behind it.
+  outlined: { borderWidth: 1, borderBottomWidth: 0 },
+  besideControls: { alignSelf: 'flex-end', width: '46.5%', minWidth: 356 },
 });
 
 export default SheetModal;

@@ -77,7 +77,7 @@ const JoulesSheet = ({ event }) => {
     >
       <ChipGroup
         labels={COMMON_JOULES.map(formatJoules)}
-        selectedLabel={lastEnergy}
+        selectedLabel={formatJoules(field.text)}
         isStretched
         onSelect={saveEnergy}
       />

@@ -23,7 +23,7 @@ const UnreadableRecords = ({ unreadableCodes, unreadableCodeIds }) => {
   return names.length === 0 ? null : (
     <>
       <Notice
-        message={`${formatCount(names.length, 'log')} could not be read. The file marks each one.`}
+        message={`${formatCount(names.length, 'log')} could not be read, as marked in the file:`}
       />
       <AppText>{names.slice(0, MAX_NAMED_RECORD_COUNT).join('\n')}</AppText>
     </>

@@ -4,6 +4,7 @@ import { RADIUS, SPACING } from '../../config/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
+import Icon from '../common/Icon';
 import BeatFlash from './BeatFlash';
 
 const MESSAGE = 'Audio unavailable.';
@@ -22,6 +23,7 @@ const VisualPulse = ({ height }) => {
         {MESSAGE}
       </AppText>
       <View style={styles.flash}>
+        <Icon name="metronome" size={18} />
         <BeatFlash color="primary" />
       </View>
     </Card>
@@ -37,7 +39,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
   },
   message: { alignSelf: 'center', paddingHorizontal: SPACING.md },
-  flash: { flex: 1 },
+  flash: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 });
 
 export default VisualPulse;

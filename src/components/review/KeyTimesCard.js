@@ -8,6 +8,9 @@ import Card from '../common/Card';
 import Row from '../common/Row';
 import StatGrid from '../common/StatGrid';
 
+/** Keeps "1 mg" and "at 02:40" each on one line. */
+const insertNonBreakingSpaces = text => text.replace(/(\d|\bat) /g, '$1\u00A0');
+
 const KeyTimesCard = ({ record }) => {
   const { stats, series } = formatKeyTimes(record);
   return (
@@ -35,7 +38,7 @@ const KeyTimesCard = ({ record }) => {
             variant="control"
             style={styles.seriesText}
           >
-            {value}
+            {insertNonBreakingSpaces(value)}
           </AppText>
         </View>
       ))}
