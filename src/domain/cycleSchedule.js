@@ -20,20 +20,25 @@ const getCycleEndMs = (code, anchorMs, progressMs) => {
   return endMs;
 };
 
+/** After a stale period a boundary can precede the last event. */
+const clampToLastEvent = (timeMs, state) =>
+  Math.max(timeMs, Date.parse(state.lastEventAt));
+
 /** A paused cycle ends only when the interval is shortened below its progress. */
 const listPausedCycleTimes = (code, state, untilMs) =>
   code.cprIntervalChanges
     .filter(change => change.intervalSec * SECOND_MS <= state.cycleProgressMs)
     .map(change => Date.parse(change.at))
-    .filter(changeMs => changeMs >= state.cycleAnchorMs && changeMs <= untilMs)
+    .filter(changeMs => changeMs >= state.cycleAnchorMs)
+    .map(changeMs => clampToLastEvent(changeMs, state))
+    .filter(endMs => endMs <= untilMs)
     .slice(0, 1);
 
 const listRunningCycleTimes = (code, state, untilMs) => {
   const cycleTimes = [];
-  // After a stale period the boundary can precede the last event.
-  let endMs = Math.max(
+  let endMs = clampToLastEvent(
     getCycleEndMs(code, state.cycleAnchorMs, state.cycleProgressMs),
-    Date.parse(state.lastEventAt),
+    state,
   );
   while (endMs <= untilMs) {
     cycleTimes.push(endMs);

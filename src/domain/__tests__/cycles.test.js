@@ -2,10 +2,12 @@ import {
   applyCommandAt,
   buildFullRecord,
   buildRecord,
+  buildTime,
   findEventId,
   getTimeMs,
   listOffsetsSec,
 } from '../../../test/builders';
+import { addEarlierEvent } from '../commands/eventCorrections';
 import { logDueCycles, logEvent, undoEvent } from '../commands/liveCommands';
 
 const RUNNING_RECORD = buildRecord([[0, 'cpr_start']]);
@@ -108,6 +110,28 @@ describe('an interval changed during a code', () => {
     expect(
       listCycles(logCyclesAt(record, 250, { cprIntervalSec: 60 })),
     ).toEqual([250]);
+  });
+
+  test('stamps that cycle no earlier than the event that follows a stale pause', () => {
+    const settings = { cprIntervalSec: 60 };
+    const staleRecord = logCyclesAt(
+      buildRecord([
+        [0, 'cpr_start'],
+        [100, 'cpr_pause'],
+      ]),
+      9000,
+      settings,
+    );
+
+    const record = applyCommandAt(
+      staleRecord,
+      9020,
+      addEarlierEvent,
+      { draft: { type: 'epi' }, time: buildTime(9010) },
+      { settings },
+    );
+
+    expect(listCycles(record)).toEqual([9010]);
   });
 
   test('adds that cycle during a pause too', () => {
