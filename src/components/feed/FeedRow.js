@@ -12,7 +12,7 @@ import { useOpenJoulesSheet } from '../events/useOpenJoulesSheet';
 /** Returns `{ hasUndo, hasAddEnergy, hasClockTime }`, all unset in the first render of a new row. */
 const useRowControls = event => {
   const { events, promptEventId, rowUndoEvent } = useContext(FeedContext);
-  if (!events.includes(event)) {
+  if (events.lastIndexOf(event) === -1) {
     return {};
   }
   const hasUndo = event === rowUndoEvent;

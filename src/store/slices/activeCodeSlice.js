@@ -50,10 +50,6 @@ const activeCodeSlice = createSlice({
         ...initialState,
         record,
       }))
-      .addCase(activeCodeChanged, (state, { payload: record }) => {
-        // A shallow freeze keeps Immer from visiting every event on every tap.
-        state.record = freeze(record);
-      })
       .addCase(codeSaved, (state, { payload: record }) =>
         resetIfActive(state, record.code.id),
       )
@@ -70,4 +66,11 @@ export const {
   recoveredCodeResumed,
 } = activeCodeSlice.actions;
 
-export default activeCodeSlice.reducer;
+// Every tap dispatches activeCodeChanged, so that action is reduced without Immer.
+// The shallow freeze keeps Immer from visiting each event in later actions.
+const reduceActiveCode = (state, action) =>
+  activeCodeChanged.match(action)
+    ? { ...state, record: freeze(action.payload) }
+    : activeCodeSlice.reducer(state, action);
+
+export default reduceActiveCode;

@@ -5,6 +5,7 @@ import {
   createRecord,
   resumeCode,
 } from '../../domain/commands/lifecycleCommands';
+import { logEvent } from '../../domain/commands/liveCommands';
 import {
   catchValidationError,
   ValidationError,
@@ -67,6 +68,9 @@ export const runCommand = (codeId, command, params) =>
     }
     return applyCommand(record, command, params, context);
   });
+
+export const logActiveCodeEvent = draft => (dispatch, getState) =>
+  dispatch(runCommand(selectActiveCodeId(getState()), logEvent, draft));
 
 /** Opens a recovered, stale or unfinished code on the live screen. */
 export const resumeStoredCode = codeId => async dispatch => {
