@@ -4,7 +4,7 @@ import { runCommand } from '../store/thunks/codeThunks';
 import { useClockValue } from './useClockValue';
 import { useRunAction } from './useRunAction';
 
-/** Returns the seconds left to undo `event`, and the function that undoes it. */
+/** Returns `runUndo`, which voids `event`, and a `label` that counts down its undo window. */
 export const useUndo = event => {
   const runAction = useRunAction();
   const remainingSec = useClockValue(nowMs =>
@@ -12,5 +12,6 @@ export const useUndo = event => {
   );
   const runUndo = () =>
     runAction(runCommand(event.codeId, undoEvent, { eventId: event.id }));
-  return { remainingSec, runUndo };
+  // The parent can remove the control one tick after the window ends.
+  return { label: `Undo ${Math.max(1, remainingSec)}`, runUndo };
 };

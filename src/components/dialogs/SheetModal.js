@@ -81,7 +81,6 @@ const SheetModal = ({ label, onRequestClose, children }) => {
 const styles = StyleSheet.create({
   modal: { margin: 0 },
   backdrop: { flex: 1 },
-
   sheet: {
     flexShrink: 1,
     alignSelf: 'center',

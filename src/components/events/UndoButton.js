@@ -1,18 +1,17 @@
 import { useUndo } from '../../hooks/useUndo';
 import Button from '../common/Button';
 
-/** Counts down the undo window of `event`, and renders nothing after it. */
 const UndoButton = ({ event, onUndone, style }) => {
-  const { remainingSec, runUndo } = useUndo(event);
+  const { label, runUndo } = useUndo(event);
 
   const handlePress = async () => {
     await runUndo();
     onUndone?.();
   };
 
-  return remainingSec === 0 ? null : (
+  return (
     <Button
-      label={`Undo ${remainingSec}`}
+      label={label}
       icon="undo-variant"
       variant="tonal"
       isSmall

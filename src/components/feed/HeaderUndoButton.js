@@ -9,10 +9,9 @@ import Touchable from '../common/Touchable';
 
 /** Undo for an `event` whose row is out of view. It names that event. */
 const HeaderUndoButton = ({ event }) => {
-  const { remainingSec, runUndo } = useUndo(event);
+  const { label, runUndo } = useUndo(event);
   const description = `${event.label} at ${formatDuration(event.offsetMs)}`;
   useAnnouncement(`Added ${description}.`);
-  const label = `Undo ${Math.max(1, remainingSec)}`;
 
   return (
     <Touchable
@@ -25,7 +24,6 @@ const HeaderUndoButton = ({ event }) => {
       <AppText variant="control" color="primary" maxScale={1} numberOfLines={1}>
         {label}
       </AppText>
-
       <AppText variant="caption" size={12} maxScale={1} numberOfLines={1}>
         {event.label}
       </AppText>
