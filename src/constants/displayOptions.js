@@ -5,8 +5,8 @@ export const APPEARANCE_OPTIONS = [
 ];
 
 export const TEXT_SCALE_OPTIONS = [
-  { value: 0.9, label: 'Small', icon: 'format-font-size-decrease' },
-  { value: 1, label: 'Standard', icon: 'format-font' },
-  { value: 1.15, label: 'Large', icon: 'format-font-size-increase' },
-  { value: 1.3, label: 'Largest', icon: 'format-size' },
+  { value: 0.9, label: 'Small', icon: 'format-letter-case', iconSize: 16 },
+  { value: 1, label: 'Standard', icon: 'format-letter-case', iconSize: 20 },
+  { value: 1.15, label: 'Large', icon: 'format-letter-case', iconSize: 26 },
+  { value: 1.3, label: 'Largest', icon: 'format-letter-case', iconSize: 32 },
 ];

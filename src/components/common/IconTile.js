@@ -4,7 +4,7 @@ import { useTheme } from 'react-native-paper';
 import { RADIUS } from '../../config/theme';
 import Icon from './Icon';
 
-const IconTile = ({ icon, color, size = 48, style }) => {
+const IconTile = ({ icon, color, size = 48, iconSize = size / 2, style }) => {
   const { colors } = useTheme();
   return (
     <View
@@ -14,7 +14,7 @@ const IconTile = ({ icon, color, size = 48, style }) => {
         style,
       ]}
     >
-      <Icon name={icon} size={size / 2} color={color} />
+      <Icon name={icon} size={iconSize} color={color} />
     </View>
   );
 };

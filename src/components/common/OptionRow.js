@@ -8,6 +8,7 @@ import Touchable from './Touchable';
 
 const OptionRow = ({
   icon,
+  iconSize,
   title,
   description,
   color,
@@ -22,7 +23,12 @@ const OptionRow = ({
     style={styles.row}
     {...touchableProps}
   >
-    <IconTile icon={icon} color={color} size={description ? 48 : 40} />
+    <IconTile
+      icon={icon}
+      iconSize={iconSize}
+      color={color}
+      size={description ? 48 : 40}
+    />
     <TitledText
       title={title}
       description={description}

@@ -13,10 +13,11 @@ const ChoiceSheet = ({ name, title, options, currentValue }) => {
   const { submitAction } = useSheetSubmit();
   return (
     <Sheet title={title}>
-      {options.map(({ value, label, icon }) => (
+      {options.map(({ value, label, icon, iconSize }) => (
         <OptionRow
           key={value}
           icon={icon}
+          iconSize={iconSize}
           title={label}
           isSelected={value === currentValue}
           onPress={() => submitAction(setSetting(name, value))}
@@ -26,7 +27,7 @@ const ChoiceSheet = ({ name, title, options, currentValue }) => {
   );
 };
 
-/** Chooses the setting `name` among `options`, each `{ value, label, icon }`. */
+/** Chooses the setting `name` among `options`, each `{ value, label, icon, iconSize }`. */
 const ChoiceRow = ({ name, title, options }) => {
   const openDialog = useOpenDialog();
   const currentValue = useSelector(state => selectSettings(state)[name]);
