@@ -5,11 +5,10 @@ import { useSelector } from 'react-redux';
 import { RADIUS, SPACING } from '../../config/theme';
 import { DEFAULT_EVENT_LABELS } from '../../constants/eventTypes';
 import { useCurrentDialog, useOpenDialog } from '../../context/DialogContext';
-import { logEvent } from '../../domain/commands/liveCommands';
 import { getDefaultPresetCoverage } from '../../domain/lists';
 import { useSheetSubmit } from '../../hooks/useSheetSubmit';
-import { selectActiveCodeId, selectVisibleItems } from '../../store/selectors';
-import { runCommand } from '../../store/thunks/codeThunks';
+import { selectVisibleItems } from '../../store/selectors';
+import { logActiveCodeEvent } from '../../store/thunks/codeThunks';
 import Chip from '../common/Chip';
 import DividedList from '../common/DividedList';
 import Sheet from '../dialogs/Sheet';
@@ -31,13 +30,12 @@ const PickerSheet = ({ kind }) => {
   const openDialog = useOpenDialog();
   const { closeDialog } = useCurrentDialog();
   const { submitAction, error } = useSheetSubmit();
-  const codeId = useSelector(selectActiveCodeId);
   const items = useSelector(state => selectVisibleItems(state, kind));
 
   const logItem = (label, detail) =>
-    submitAction(runCommand(codeId, logEvent, { type: kind, label, detail }));
+    submitAction(logActiveCodeEvent({ type: kind, label, detail }));
   const openTypedEntry = label =>
-    openDialog(<TypedEventSheet codeId={codeId} type={kind} label={label} />);
+    openDialog(<TypedEventSheet type={kind} label={label} />);
   const openLists = () => {
     closeDialog();
     navigation.navigate('Lists', { kind });

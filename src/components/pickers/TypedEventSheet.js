@@ -1,16 +1,15 @@
 import { useState } from 'react';
 
-import { logEvent } from '../../domain/commands/liveCommands';
 import { useEventTextFields } from '../../hooks/useEventTextFields';
 import { useSheetSubmit } from '../../hooks/useSheetSubmit';
 import { validateFields } from '../../hooks/useTextField';
-import { runCommand } from '../../store/thunks/codeThunks';
+import { logActiveCodeEvent } from '../../store/thunks/codeThunks';
 import Sheet from '../dialogs/Sheet';
 import { createConfirmButton } from '../dialogs/SheetButtons';
 import EventTextFields from '../events/EventTextFields';
 
 /** Logs a typed dose or, when `label` is empty, a typed name, at the time it opened. */
-const TypedEventSheet = ({ codeId, type, label }) => {
+const TypedEventSheet = ({ type, label }) => {
   const { submitAction, error } = useSheetSubmit();
   const [atMs] = useState(Date.now);
   const fields = useEventTextFields({ type, label });
@@ -20,9 +19,7 @@ const TypedEventSheet = ({ codeId, type, label }) => {
     const values = validateFields([labelField, detailField]);
     if (values !== null) {
       const [name, detail] = values;
-      submitAction(
-        runCommand(codeId, logEvent, { type, label: name, detail, atMs }),
-      );
+      submitAction(logActiveCodeEvent({ type, label: name, detail, atMs }));
     }
   };
 
