@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { Divider, useTheme } from 'react-native-paper';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '../../config/theme';
@@ -12,6 +12,7 @@ import ErrorText from '../common/ErrorText';
 import IconButton from '../common/IconButton';
 import Row from '../common/Row';
 import TitledText from '../common/TitledText';
+import SheetBody from './SheetBody';
 import SheetButtons from './SheetButtons';
 import SheetModal from './SheetModal';
 
@@ -38,8 +39,6 @@ const Sheet = ({
   const { closeDialog } = useCurrentDialog();
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
   const scrollViewRef = useRef(null);
-  const [viewportHeight, setViewportHeight] = useState(Infinity);
-  const [contentHeight, setContentHeight] = useState(0);
   useAnnouncement(title);
 
   useEffect(() => {
@@ -57,8 +56,6 @@ const Sheet = ({
   ];
   const footerButtons = isConfirmingClose ? discardButtons : buttons;
   const hasFooter = Boolean(footerButtons || error);
-  // The tolerance absorbs rounding to physical pixels.
-  const isScrollable = contentHeight > viewportHeight + 2;
   const bottomPadding = { paddingBottom: insets.bottom + SPACING.md };
 
   return (
@@ -84,18 +81,13 @@ const Sheet = ({
             />
           )}
         </Row>
-        <ScrollView
+        <SheetBody
           ref={scrollViewRef}
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
-          onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
-          onContentSizeChange={(_width, height) => setContentHeight(height)}
-          contentContainerStyle={[styles.body, !hasFooter && bottomPadding]}
+          hasFooter={hasFooter}
+          contentStyle={!hasFooter && bottomPadding}
         >
           {children}
-        </ScrollView>
-        {hasFooter && isScrollable && <Divider bold />}
+        </SheetBody>
         {hasFooter && (
           <View style={[styles.footer, bottomPadding]}>
             <ErrorText error={error} />
@@ -124,10 +116,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   close: { marginRight: -SPACING.md },
-  body: {
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-  },
   footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: 10 },
 });
 
